@@ -1,0 +1,37 @@
+import { STORAGE_KEYS } from '@/constants/storage';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/schemas/settings';
+
+import { decodeRecord } from './decodeRecord';
+
+export function createSettingsRepository({ store, dayEntries }) {
+	/** A user with entries has been through Onboarding, and must not be sent there again. */
+	function createRecoverySettings() {
+		const [firstDate] = dayEntries.getDates();
+		if (!firstDate) return DEFAULT_SETTINGS;
+		const now = new Date().toISOString();
+		return {
+			...DEFAULT_SETTINGS,
+			onboardedAt: now,
+			disclaimerAcceptedAt: now,
+			setupStartDate: firstDate,
+		};
+	}
+
+	function decodeSettings(rawText) {
+		const { value, isIntact } = decodeRecord(rawText, settingsSchema);
+		return { value: value ?? createRecoverySettings(), isIntact };
+	}
+
+	const get = () => store.read(STORAGE_KEYS.settings, decodeSettings) ?? DEFAULT_SETTINGS;
+
+	return {
+		get,
+
+		/** Merges `fields` into the settings. Other fields keep their identity. */
+		update(fields) {
+			const settings = { ...get(), ...fields };
+			settingsSchema.parse(settings);
+			store.write([STORAGE_KEYS.settings, settings]);
+		},
+	};
+}

@@ -1,0 +1,10 @@
+import { colorScheme } from 'nativewind';
+import { useLayoutEffect } from 'react';
+
+import { useSetting } from './useSetting';
+
+/** Applies the `appearance` setting, first while the splash screen still covers the app. */
+export function useAppearanceSync() {
+	const [appearance] = useSetting('appearance');
+	useLayoutEffect(() => colorScheme.set(appearance), [appearance]);
+}

@@ -1,0 +1,66 @@
+import { KEY_PREFIXES, SCHEMA_VERSION, STORAGE_KEYS } from '@/constants/storage';
+import { getLocalDate } from '@/lib/dates';
+
+import { createSampleJournal, SAMPLE_JOURNALS } from './createSampleJournal';
+import { seedJournal } from './seedJournal';
+
+const getToday = ({ device }) => getLocalDate(new Date(), device.getTimeZone());
+
+function loadJournal(services, name) {
+	const { billing, storage } = services;
+	storage.clearAll();
+	billing.setSubscription(name === 'new-install' ? 'none' : 'active');
+	if (name === 'new-install') return;
+	seedJournal(
+		storage,
+		createSampleJournal({ today: getToday(services), ...SAMPLE_JOURNALS[name] }),
+	);
+}
+
+function corruptStorage(services, fault) {
+	if (fault === 'newer-version') {
+		services.storage.set(STORAGE_KEYS.schemaVersion, String(SCHEMA_VERSION + 1));
+	} else {
+		services.storage.set(KEY_PREFIXES.dayEntries + getToday(services), '{"note":"Truncated');
+	}
+}
+
+/**
+ * The dev switches, applied in this order. Each is a URL parameter in the browser preview and a
+ * group of dev menu items on a phone. `requiresReload` marks those that rewrite stored data.
+ */
+export const SWITCHES = {
+	journal: {
+		values: ['new-install', ...Object.keys(SAMPLE_JOURNALS)],
+		requiresReload: true,
+		apply: loadJournal,
+	},
+	corruption: {
+		values: ['today', 'newer-version'],
+		requiresReload: true,
+		apply: corruptStorage,
+	},
+	disk: {
+		values: ['normal', 'full'],
+		apply: ({ storage }, value) => storage.setDiskFull(value === 'full'),
+	},
+	subscription: {
+		values: ['none', 'active', 'trial', 'expired', 'restorable'],
+		apply({ billing }, value) {
+			billing.setSubscription(value);
+			billing.emitChange();
+		},
+	},
+	store: {
+		values: ['normal', 'refuse', 'slow', 'offline', 'cancel', 'pending'],
+		apply: ({ billing }, value) => billing.setResponse(value),
+	},
+	notifications: {
+		values: ['granted', 'denied'],
+		apply: ({ reminder }, value) => reminder.setPermissionAnswer(value),
+	},
+	trial: {
+		values: ['eligible', 'used'],
+		apply: ({ billing }, value) => billing.setTrialEligible(value === 'eligible'),
+	},
+};

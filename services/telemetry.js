@@ -1,0 +1,2 @@
+/** The default Telemetry, which records and sends nothing. */
+export const telemetry = { log() {} };

@@ -16,7 +16,10 @@ function createProject(platform) {
 		testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
 		resolver: 'react-native-worklets/jest/resolver.js',
 		setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
-		setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeModules.js'],
+		setupFilesAfterEnv: [
+			'<rootDir>/test/setup/mockNativeModules.js',
+			'<rootDir>/test/setup/failOnConsole.js',
+		],
 		moduleNameMapper: {
 			'\\.css$': '<rootDir>/test/setup/emptyModule.js',
 			'^@/(.*)$': '<rootDir>/$1',

@@ -3,3 +3,7 @@ jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// expo-router's test library installs this mock, whose shared values reset on every render.
+// Reanimated itself runs under Jest, so tests use it instead.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

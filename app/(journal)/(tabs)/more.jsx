@@ -1,0 +1,5 @@
+import TabScreen from '@/components/layout/TabScreen';
+
+export default function MoreScreen() {
+	return <TabScreen title="More" />;
+}

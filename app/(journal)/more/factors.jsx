@@ -1,0 +1,5 @@
+import CatalogManager from '@/components/catalog/CatalogManager';
+
+export default function FactorsScreen() {
+	return <CatalogManager catalogName="factors" />;
+}

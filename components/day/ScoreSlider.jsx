@@ -1,0 +1,114 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { MAX_SCORE, MIN_SCORE } from '@/constants/limits';
+
+import ScoreTrack, { TRACK_INSET } from './ScoreTrack';
+
+/** A touch that moves this far is a drag if horizontal, and a scroll if vertical. */
+const TOUCH_SLOP = 8;
+/** A slow press is still a tap. */
+const MAX_TAP_DURATION_MS = 3000;
+const SPRING_CONFIG = { duration: 160, dampingRatio: 1 };
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function clampScore(score) {
+	'worklet';
+	return Math.min(MAX_SCORE, Math.max(MIN_SCORE, score));
+}
+
+function convertOffsetToScore(offset, trackWidth) {
+	'worklet';
+	return clampScore(
+		Math.round(((offset - TRACK_INSET) / (trackWidth - 2 * TRACK_INSET)) * MAX_SCORE),
+	);
+}
+
+/**
+ * A 0–10 slider whose `score` may be null. A drag calls `onPreview` at each step and `onCommit`
+ * when it ends or is cancelled; a tap or a screen-reader action calls only `onCommit`.
+ */
+export default function ScoreSlider({
+	label,
+	valueText,
+	score,
+	previousScore,
+	isDisabled,
+	onPreview,
+	onCommit,
+}) {
+	const [trackWidth, setTrackWidth] = useState(null);
+	// A touch cannot be converted to a score until the track has been measured.
+	const isTouchEnabled = !isDisabled && trackWidth !== null;
+	const draggedScore = useSharedValue(null);
+	const position = useSharedValue(score ?? MIN_SCORE);
+
+	// During a drag the UI thread moves the thumb, and `score` trails it.
+	useEffect(() => {
+		if (draggedScore.get() === null) position.set(withSpring(score ?? MIN_SCORE, SPRING_CONFIG));
+	}, [score, draggedScore, position]);
+
+	const trackDrag = (event) => {
+		'worklet';
+		const nextScore = convertOffsetToScore(event.x, trackWidth);
+		if (nextScore === draggedScore.get()) return;
+		draggedScore.set(nextScore);
+		position.set(withSpring(nextScore, SPRING_CONFIG));
+		scheduleOnRN(onPreview, nextScore);
+	};
+
+	const dragGesture = Gesture.Pan()
+		.withTestId(`${label} drag`)
+		.enabled(isTouchEnabled)
+		.maxPointers(1)
+		.activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
+		.failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
+		.onStart(trackDrag)
+		.onUpdate(trackDrag)
+		.onEnd(() => {
+			'worklet';
+			const finalScore = draggedScore.get();
+			draggedScore.set(null);
+			scheduleOnRN(onCommit, finalScore);
+		});
+
+	const tapGesture = Gesture.Tap()
+		.withTestId(`${label} tap`)
+		.enabled(isTouchEnabled)
+		.maxDistance(TOUCH_SLOP)
+		.maxDuration(MAX_TAP_DURATION_MS)
+		.onEnd((event, isSuccessful) => {
+			'worklet';
+			if (isSuccessful) scheduleOnRN(onCommit, convertOffsetToScore(event.x, trackWidth));
+		});
+
+	function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+		if (isDisabled) return;
+		if (actionName === 'increment') onCommit(score === null ? MIN_SCORE : clampScore(score + 1));
+		if (actionName === 'decrement' && score !== null) onCommit(clampScore(score - 1));
+	}
+
+	return (
+		<GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
+			<View
+				accessible
+				accessibilityRole="adjustable"
+				aria-label={label}
+				aria-disabled={isDisabled}
+				aria-valuemin={MIN_SCORE}
+				aria-valuemax={MAX_SCORE}
+				aria-valuenow={score ?? undefined}
+				aria-valuetext={valueText}
+				accessibilityActions={ACCESSIBILITY_ACTIONS}
+				onAccessibilityAction={handleAccessibilityAction}
+				onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+				collapsable={false}
+			>
+				<ScoreTrack score={score} previousScore={previousScore} position={position} />
+			</View>
+		</GestureDetector>
+	);
+}

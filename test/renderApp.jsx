@@ -1,4 +1,4 @@
-import { cleanup, renderRouter } from 'expo-router/testing-library';
+import { cleanupAsync, renderRouter } from 'expo-router/testing-library';
 
 import { STORAGE_KEYS } from '@/constants/storage';
 import { ServicesProvider } from '@/context/ServicesProvider';
@@ -35,7 +35,7 @@ export async function renderApp({
 	isOnboarded = true,
 	...journal
 } = {}) {
-	cleanup();
+	await cleanupAsync();
 	jest.useFakeTimers({ now });
 	installAppState();
 

@@ -23,6 +23,7 @@ export function createFakeReminder({ permissionAnswer: initialAnswer = 'granted'
 			scheduledReminders.splice(0, Infinity, { time, text });
 		},
 		async cancel() {
+			if (isFailing) throw new Error('The fake scheduler refused to cancel.');
 			scheduledReminders.length = 0;
 		},
 		onOpen(callback) {
@@ -39,6 +40,7 @@ export function createFakeReminder({ permissionAnswer: initialAnswer = 'granted'
 		setPermissionAnswer(answer) {
 			permissionAnswer = answer;
 		},
+		/** While `nextIsFailing`, both `schedule` and `cancel` reject. */
 		setFailing(nextIsFailing) {
 			isFailing = nextIsFailing;
 		},

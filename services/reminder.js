@@ -1,15 +1,30 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 // Scheduling under a fixed identifier replaces the previous reminder.
 const REMINDER_ID = 'daily-reminder';
 const CHANNEL_ID = 'daily-reminder';
 
-/** Android shows its permission prompt only once a channel exists. On iOS this does nothing. */
-function createChannel() {
-	return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** Android shows its permission prompt only once a channel exists. iOS has no channels. */
+async function createChannel() {
+	if (Platform.OS !== 'android') return;
+	await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
 		name: 'Daily reminder',
 		importance: Notifications.AndroidImportance.DEFAULT,
 	});
+}
+
+/** An Android user can turn off this one channel and leave the app's permission granted. */
+async function isChannelBlocked() {
+	if (Platform.OS !== 'android') return false;
+	const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+	return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function hasPermission() {
+	// On Android 13+, `granted` can stay true while notifications are disabled; `status` cannot.
+	const { status } = await Notifications.getPermissionsAsync();
+	return status === 'granted' && !(await isChannelBlocked());
 }
 
 /** The ReminderService: one repeating local notification. */
@@ -18,14 +33,12 @@ export const reminder = {
 	async requestPermission() {
 		await createChannel();
 		const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-		if (granted || !canAskAgain) return granted;
-		return (await Notifications.requestPermissionsAsync()).granted;
+		if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+		return hasPermission();
 	},
 
 	/** @returns {Promise<boolean>} Whether notifications are allowed. Never prompts. */
-	async hasPermission() {
-		return (await Notifications.getPermissionsAsync()).granted;
-	},
+	hasPermission,
 
 	/** @param {string} time Local time as `HH:mm`. */
 	async schedule(time, text) {
@@ -33,7 +46,7 @@ export const reminder = {
 		await createChannel();
 		await Notifications.scheduleNotificationAsync({
 			identifier: REMINDER_ID,
-			content: { body: text },
+			content: { body: text, sound: true },
 			trigger: {
 				type: Notifications.SchedulableTriggerInputTypes.DAILY,
 				hour,

@@ -1,0 +1,21 @@
+import StackScreen from '@/components/layout/StackScreen';
+import AboutSettings from '@/components/settings/AboutSettings';
+import AppearanceSettings from '@/components/settings/AppearanceSettings';
+import DeleteAllDataSettings from '@/components/settings/DeleteAllDataSettings';
+import ReminderSettings from '@/components/settings/ReminderSettings';
+import StageSettings from '@/components/settings/StageSettings';
+import { SectionTitle } from '@/components/ui/section-title';
+
+export default function SettingsScreen() {
+	return (
+		<StackScreen title="Settings">
+			<ReminderSettings />
+			<StageSettings />
+			<SectionTitle title="Appearance" />
+			<AppearanceSettings />
+			<SectionTitle title="About" />
+			<AboutSettings />
+			<DeleteAllDataSettings />
+		</StackScreen>
+	);
+}

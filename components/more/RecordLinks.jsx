@@ -1,0 +1,44 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Wind from 'lucide-react-native/icons/wind';
+
+import { RowCard } from '@/components/ui/card';
+import { useToday } from '@/context/DateProvider';
+import { usePeriodDates } from '@/hooks/useJournalHistory';
+import { useTimelineEventCount } from '@/hooks/useTimelineEventCount';
+import { findLastPeriodDay } from '@/lib/periods';
+import { formatCount, formatNumber } from '@/lib/text';
+
+import LinkRow from './LinkRow';
+
+function formatDaysAgo(dayCount) {
+	if (dayCount === 0) return 'Today';
+	if (dayCount === 1) return 'Yesterday';
+	return `${formatCount(dayCount, 'day')} ago`;
+}
+
+export default function RecordLinks() {
+	const today = useToday();
+	const lastPeriodDay = findLastPeriodDay(usePeriodDates() ?? [], today);
+	const eventCount = useTimelineEventCount();
+
+	return (
+		<RowCard>
+			<LinkRow href="/more/appointment" icon={Stethoscope} title="Appointment summary" />
+			<LinkRow
+				href="/more/periods"
+				icon={Droplet}
+				title="Period log"
+				value={lastPeriodDay && formatDaysAgo(lastPeriodDay.daysSince)}
+			/>
+			<LinkRow
+				href="/more/events"
+				icon={Signpost}
+				title="Treatments and changes"
+				value={eventCount > 0 ? formatNumber(eventCount) : null}
+			/>
+			<LinkRow href="/relax" icon={Wind} title="Relax" />
+		</RowCard>
+	);
+}

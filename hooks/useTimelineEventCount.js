@@ -1,0 +1,5 @@
+import { useRepositoryValue } from './useRepositoryValue';
+
+export function useTimelineEventCount() {
+	return useRepositoryValue(({ timelineEvents }) => timelineEvents.getAll().length);
+}

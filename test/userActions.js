@@ -7,7 +7,10 @@ export async function advanceTime(durationMs) {
 }
 
 async function performAction(action) {
-	await act(async () => action());
+	// A promise that the handler returns is not awaited: it may need the clock or a render to settle.
+	await act(async () => {
+		action();
+	});
 	await advanceTime(0);
 }
 

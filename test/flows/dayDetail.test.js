@@ -1,0 +1,62 @@
+import { screen } from 'expo-router/testing-library';
+
+import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
+import { readStoredDay } from '@/test/storedData';
+import { getSlider, press, setScore, typeText } from '@/test/userActions';
+
+const FULL_ENTRY = { date: YESTERDAY, scores: { 'brain-fog': 3 }, note: 'Tired', period: true };
+
+const openDay = (date, dayEntries) => renderApp({ initialUrl: `/day/${date}`, dayEntries });
+
+test('an edit is stored on the open date', async () => {
+	const services = await openDay('2026-12-31');
+	await setScore('Brain fog', 0);
+	expect(readStoredDay(services, '2026-12-31').scores).toEqual({ 'brain-fog': 0 });
+});
+
+test('Previous day shows the entry of the day before', async () => {
+	await openDay(TODAY, [FULL_ENTRY]);
+	await press('Previous day');
+	expect(screen.getByLabelText('Note')).toHaveDisplayValue('Tired');
+});
+
+test('Next day stops at today', async () => {
+	await openDay(YESTERDAY);
+	await press('Next day');
+	expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('Back leaves Day Detail in one step after moving between days', async () => {
+	await openDay(TODAY);
+	await press('Previous day');
+	await press('Back');
+	expect(screen).toHavePathname('/');
+});
+
+test('Today shows an edit made in Day Detail', async () => {
+	await openDay(TODAY);
+	await typeText('Note', 'From the calendar');
+	await press('Back');
+	expect(screen.getByLabelText('Note')).toHaveDisplayValue('From the calendar');
+});
+
+test('Clear day names what will be lost', async () => {
+	await openDay(YESTERDAY, [FULL_ENTRY]);
+	await press('Clear day');
+	expect(screen.getByText(/removes 1 score, your note and the period mark/)).toBeOnTheScreen();
+});
+
+test('confirming Clear day deletes the entry and empties the editor', async () => {
+	const services = await openDay(YESTERDAY, [FULL_ENTRY]);
+	await press('Clear day');
+	await press('Clear day');
+	expect(readStoredDay(services, YESTERDAY)).toBeNull();
+	expect(getSlider('Brain fog')).toHaveAccessibilityValue({ text: 'Not logged' });
+});
+
+test('cancelling Clear day keeps the entry', async () => {
+	const services = await openDay(YESTERDAY, [FULL_ENTRY]);
+	await press('Clear day');
+	await press('Keep it');
+	expect(readStoredDay(services, YESTERDAY)).toMatchObject(FULL_ENTRY);
+});

@@ -9,8 +9,11 @@ import NavigationTheme from '@/components/layout/NavigationTheme';
 import OverlayHost from '@/components/layout/OverlayHost';
 import RootNavigator from '@/components/layout/RootNavigator';
 import UpdateRequiredScreen from '@/components/layout/UpdateRequiredScreen';
+import AppLockGate from '@/components/lock/AppLockGate';
+import { AppLockProvider } from '@/context/AppLockProvider';
 import { DateProvider } from '@/context/DateProvider';
 import { OverlayProvider } from '@/context/OverlayProvider';
+import { QueryProvider } from '@/context/QueryProvider';
 import { RepositoriesProvider } from '@/context/RepositoriesProvider';
 import { useAppFonts } from '@/hooks/useAppFonts';
 
@@ -32,11 +35,17 @@ export default function RootLayout() {
 				<NavigationTheme>
 					<RepositoriesProvider newerVersionFallback={<UpdateRequiredScreen />}>
 						<DateProvider>
-							<OverlayProvider>
-								<OverlayHost>
-									<RootNavigator />
-								</OverlayHost>
-							</OverlayProvider>
+							<QueryProvider>
+								<AppLockProvider>
+									<AppLockGate>
+										<OverlayProvider>
+											<OverlayHost>
+												<RootNavigator />
+											</OverlayHost>
+										</OverlayProvider>
+									</AppLockGate>
+								</AppLockProvider>
+							</QueryProvider>
 						</DateProvider>
 					</RepositoriesProvider>
 				</NavigationTheme>

@@ -2,11 +2,17 @@ import { Stack } from 'expo-router';
 
 import { useAccessState } from '@/hooks/useAccessState';
 import { useAppearanceSync } from '@/hooks/useAppearanceSync';
+import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useReminderSync } from '@/hooks/useReminderSync';
+import { useScreenTelemetry } from '@/hooks/useTelemetry';
 
 /** The app's only route guards. Every route that shows entries lives in `app/(journal)`. */
 export default function RootNavigator() {
 	const accessState = useAccessState();
 	useAppearanceSync();
+	useEntitlementSync();
+	useReminderSync();
+	useScreenTelemetry();
 
 	return (
 		<Stack screenOptions={{ headerShown: false }}>

@@ -47,7 +47,7 @@ export const TERMS = {
 };
 
 export const PRIVACY = {
-	title: 'Privacy',
+	title: 'Your privacy',
 	sections: [
 		{
 			heading: 'What is stored',

@@ -1,7 +1,8 @@
 import { KEY_PREFIXES, SCHEMA_VERSION, STORAGE_KEYS } from '@/constants/storage';
-import { getLocalDate } from '@/lib/dates';
+import { getLocalDate, MILLISECONDS_PER_DAY } from '@/lib/dates';
 
 import { createSampleJournal, SAMPLE_JOURNALS } from './createSampleJournal';
+import { AUTHENTICATION_RESPONSES } from './fakeAppLock';
 import { seedJournal } from './seedJournal';
 
 const getToday = ({ device }) => getLocalDate(new Date(), device.getTimeZone());
@@ -25,6 +26,18 @@ function corruptStorage(services, fault) {
 	}
 }
 
+/** Merges `fields` into a stored record, if the journal has it. */
+function updateRecord(storage, key, fields) {
+	const rawText = storage.getString(key);
+	if (rawText) storage.set(key, JSON.stringify({ ...JSON.parse(rawText), ...fields }));
+}
+
+function expireSubscription({ billing, storage }, value) {
+	const expiresAt = new Date(Date.now() - parseInt(value) * MILLISECONDS_PER_DAY).toISOString();
+	updateRecord(storage, STORAGE_KEYS.entitlementCache, { expiresAt });
+	billing.setSubscription('expired');
+}
+
 /**
  * The dev switches, applied in this order. Each is a URL parameter in the browser preview and a
  * group of dev menu items on a phone. `requiresReload` marks those that rewrite stored data.
@@ -39,6 +52,21 @@ export const SWITCHES = {
 		values: ['today', 'newer-version'],
 		requiresReload: true,
 		apply: corruptStorage,
+	},
+	lapsed: {
+		values: ['2-days-ago', '4-days-ago'],
+		requiresReload: true,
+		apply: expireSubscription,
+	},
+	lock: {
+		values: ['on', 'off'],
+		requiresReload: true,
+		apply: ({ storage }, value) =>
+			updateRecord(storage, STORAGE_KEYS.settings, { appLockEnabled: value === 'on' }),
+	},
+	authentication: {
+		values: AUTHENTICATION_RESPONSES,
+		apply: ({ appLock }, value) => appLock.setResponse(value),
 	},
 	disk: {
 		values: ['normal', 'full'],

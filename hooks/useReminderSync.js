@@ -17,7 +17,10 @@ export function useReminderSync() {
 	const accessState = useAccessState();
 
 	const openToday = useEffectEvent(() => {
-		if (accessState === 'journal') router.dismissTo('/');
+		if (accessState !== 'journal') return;
+		// `dismissTo` has no effect between tabs, and `navigate` would leave pushed screens beneath.
+		if (router.canDismiss()) router.dismissTo('/');
+		else router.navigate('/');
 	});
 
 	useEffect(() => reminder.onOpen(() => openToday()), [reminder]);

@@ -7,13 +7,15 @@ import ReminderNotice from '@/components/settings/ReminderNotice';
 import ReminderTimeRow from '@/components/settings/ReminderTimeRow';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { REMINDER_TIME_OPTIONS } from '@/constants/reminder';
 import { useDateFormatter } from '@/context/DateProvider';
 import { useReminder } from '@/hooks/useReminder';
 
 const openDisclaimer = () => router.navigate('/onboarding/disclaimer');
 
 export default function ReminderChoiceScreen() {
-	const { time, fault, setEnabled } = useReminder();
+	const { time, fault, setEnabled, setTime } = useReminder();
 	const timeLabel = useDateFormatter().formatTime(time);
 	const [isScheduling, setIsScheduling] = useState(false);
 
@@ -48,6 +50,12 @@ export default function ReminderChoiceScreen() {
 			footer={fault ? <Button label="Continue" onPress={openDisclaimer} /> : choiceButtons}
 		>
 			{fault ? <ReminderNotice /> : <ReminderPreview timeLabel={timeLabel} />}
+			<SegmentedControl
+				label="Time of day"
+				options={REMINDER_TIME_OPTIONS}
+				value={time}
+				onChange={setTime}
+			/>
 			<RowCard>
 				<ReminderTimeRow />
 			</RowCard>

@@ -24,8 +24,8 @@ export default function JournalSizeCard() {
 	const { title, message } = describeJournal(useLoggedDates(), formatMonth);
 
 	return (
-		<Card accessible tone="accent" className="flex-row items-center gap-3">
-			<SunriseIllustration className="h-[52px] w-[52px] rounded-2xl" />
+		<Card accessible tone="accent" className="flex-row items-center gap-3 py-3">
+			<SunriseIllustration className="h-12 w-12 rounded-xl" />
 			<View className="flex-1">
 				<Text weight="semibold">{title}</Text>
 				<Text variant="secondary" tone="muted">

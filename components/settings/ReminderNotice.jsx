@@ -15,7 +15,7 @@ export default function ReminderNotice() {
 			<Notice
 				icon={BellOff}
 				title="Notifications are off for Evenday"
-				message="Your journal works the same without them. For a reminder, allow notifications in your phone’s settings, then turn it on here."
+				message="Your journal works without them. For a reminder, allow them in your phone’s settings, then turn it on here."
 				action={{ label: 'Open system settings', onPress: () => openSettings() }}
 			/>
 		);

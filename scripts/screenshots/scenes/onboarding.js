@@ -38,7 +38,7 @@ module.exports = [
 		url: `${ONBOARDING_URL}&notifications=denied`,
 		async prepare(actions) {
 			await openReminderStep(actions);
-			await actions.press('Remind me at 20:00');
+			await actions.press(/^Remind me at/);
 		},
 	},
 	{

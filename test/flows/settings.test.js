@@ -1,0 +1,51 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createFakeDevice } from '@/dev/fakeDevice';
+import { renderApp } from '@/test/renderApp';
+import { readStoredValue } from '@/test/storedData';
+import { press } from '@/test/userActions';
+
+jest.mock('expo-constants', () => ({
+	...jest.requireActual('expo-constants'),
+	__esModule: true,
+	default: { expoConfig: { scheme: 'evenday', version: '1.2.3' } },
+}));
+
+const openSettings = (options) => renderApp({ initialUrl: '/more/settings', ...options });
+
+test('a new stage shows on its row', async () => {
+	await openSettings();
+	await press('Stage, Perimenopause');
+	await press(/^Postmenopause/, 'radio');
+	await press('Done');
+	expect(screen.getByRole('button', { name: 'Stage, Postmenopause' })).toBeOnTheScreen();
+});
+
+test('the appearance is stored', async () => {
+	const services = await openSettings();
+	await press('Dark', 'radio');
+	expect(readStoredValue(services, 'settings').appearance).toBe('dark');
+});
+
+test('the reminder time follows a 12-hour clock', async () => {
+	await openSettings({
+		services: { device: createFakeDevice({ uses24HourClock: false }) },
+		settings: { reminderEnabled: true, reminderTime: '20:30' },
+	});
+	expect(screen.getByRole('button', { name: 'Time, 8:30 PM' })).toBeOnTheScreen();
+});
+
+test('the version comes from the app configuration', async () => {
+	await openSettings();
+	expect(screen.getByText('1.2.3')).toBeOnTheScreen();
+});
+
+test.each([
+	['Medical disclaimer', '/disclaimer'],
+	['Your privacy', '/privacy'],
+	['Terms of use', '/terms'],
+])('%s opens %s', async (name, pathname) => {
+	await openSettings();
+	await press(name);
+	expect(screen).toHavePathname(pathname);
+});

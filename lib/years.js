@@ -19,6 +19,6 @@ export function listMonthsOfYear(year) {
 }
 
 /** @returns {string} The same month of the year as `month`, in `year`. */
-export function setYear(month, year) {
+export function replaceYear(month, year) {
 	return `${year}${month.slice(4)}`;
 }

@@ -1,3 +1,16 @@
+/** Records the phase of each tone in `playedPhases`. `isPlaying` holds from `play` until `stop`. */
 export function createFakeTone() {
-	return {};
+	const playedPhases = [];
+	let isPlaying = false;
+	return {
+		playedPhases,
+		isPlaying: () => isPlaying,
+		play(phase) {
+			playedPhases.push(phase);
+			isPlaying = true;
+		},
+		stop() {
+			isPlaying = false;
+		},
+	};
 }

@@ -1,0 +1,34 @@
+async function runSession({ press, page }, durationMs) {
+	await press('Start');
+	await page.clock.fastForward(durationMs);
+}
+
+const url = '/relax?journal=empty';
+
+module.exports = [
+	{ name: 'relax-setup', url },
+	{ name: 'relax-running', url, prepare: (actions) => runSession(actions, 61500) },
+	{
+		name: 'relax-paused',
+		url,
+		async prepare(actions) {
+			await runSession(actions, 28000);
+			await actions.press('Pause');
+			await actions.press('Soft tone', 'switch');
+		},
+	},
+	{ name: 'relax-completed', url, prepare: (actions) => runSession(actions, 180000) },
+	{
+		name: 'relax-ended-early',
+		url,
+		async prepare(actions) {
+			await runSession(actions, 5000);
+			await actions.press('End session');
+		},
+	},
+	{
+		name: 'relax-disk-full',
+		url: `${url}&disk=full`,
+		prepare: (actions) => runSession(actions, 180000),
+	},
+];

@@ -7,6 +7,13 @@ import { useAccessState } from './useAccessState';
 import { useAppStateChange } from './useAppStateChange';
 import { useReminderScheduler } from './useReminderScheduler';
 
+/** Each call acts on one navigator: the root stack, the journal's stack, then the tabs. */
+function openToday() {
+	if (router.canDismiss()) router.dismissAll();
+	router.dismissTo('/');
+	router.navigate('/');
+}
+
 /**
  * Reschedules the reminder at launch and on foreground, and opens Today when it is tapped. Call it
  * once, at the root. A tap does nothing while Onboarding or the Paywall guards the journal.
@@ -16,14 +23,11 @@ export function useReminderSync() {
 	const scheduler = useReminderScheduler();
 	const accessState = useAccessState();
 
-	const openToday = useEffectEvent(() => {
-		if (accessState !== 'journal') return;
-		// `dismissTo` has no effect between tabs, and `navigate` would leave pushed screens beneath.
-		if (router.canDismiss()) router.dismissTo('/');
-		else router.navigate('/');
+	const handleOpen = useEffectEvent(() => {
+		if (accessState === 'journal') openToday();
 	});
 
-	useEffect(() => reminder.onOpen(() => openToday()), [reminder]);
+	useEffect(() => reminder.onOpen(() => handleOpen()), [reminder]);
 
 	useEffect(() => {
 		scheduler.synchronize();

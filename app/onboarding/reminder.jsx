@@ -49,7 +49,7 @@ export default function ReminderChoiceScreen() {
 			message="Just one a day, and it never mentions a symptom. You can change it in Settings."
 			footer={fault ? <Button label="Continue" onPress={openDisclaimer} /> : choiceButtons}
 		>
-			{fault ? <ReminderNotice /> : <ReminderPreview timeLabel={timeLabel} />}
+			<ReminderNotice />
 			<SegmentedControl
 				label="Time of day"
 				options={REMINDER_TIME_OPTIONS}
@@ -59,6 +59,7 @@ export default function ReminderChoiceScreen() {
 			<RowCard>
 				<ReminderTimeRow />
 			</RowCard>
+			{!fault && <ReminderPreview timeLabel={timeLabel} />}
 		</OnboardingScreen>
 	);
 }

@@ -11,7 +11,7 @@ import { useToast } from './useToast';
 const MESSAGES = {
 	passcodeRemoved: 'App lock is paused until this phone has a passcode again.',
 	passcodeRequired: 'Set a passcode in your phone’s settings, then turn on app lock.',
-	authenticationFailed: 'Your phone couldn’t confirm it’s you. Try again.',
+	authenticationFailed: 'We couldn’t confirm it’s you. Try again.',
 	previewFailed: 'Evenday couldn’t hide itself in the app switcher. Close and reopen it.',
 };
 

@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { EVENT_NAMES } from '@/constants/telemetry';
 import { useServices } from '@/context/ServicesProvider';
 
+import { useAccessState } from './useAccessState';
+
 /** @returns {(name: string) => void} Logs a name of `EVENT_NAMES`, and drops any other. */
 export function useLogEvent() {
 	const { telemetry } = useServices();
@@ -15,11 +17,13 @@ export function useLogEvent() {
 /** Logs the pattern of each route that opens, such as `/day/[date]`. Call it once, at the root. */
 export function useScreenTelemetry() {
 	const logEvent = useLogEvent();
-	const routePattern = `/${useSegments()
-		.filter((segment) => !segment.startsWith('('))
-		.join('/')}`;
+	const segments = useSegments();
+	const accessState = useAccessState();
+	const routePattern = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
+	// The router reports a guarded route for one render before it redirects.
+	const isGuarded = segments[0] === '(journal)' && accessState !== 'journal';
 
 	useEffect(() => {
-		logEvent(`screen_viewed:${routePattern}`);
-	}, [logEvent, routePattern]);
+		if (!isGuarded) logEvent(`screen_viewed:${routePattern}`);
+	}, [isGuarded, logEvent, routePattern]);
 }

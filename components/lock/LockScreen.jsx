@@ -15,7 +15,7 @@ export default function LockScreen({ errorMessage, onUnlock }) {
 		<View aria-live="polite" className="absolute inset-0">
 			<MessageScreen
 				title="Your journal is locked"
-				message={errorMessage ?? 'Unlock it the same way you unlock your phone.'}
+				message={errorMessage ?? 'Unlock it to see your entries.'}
 				action={{ label: 'Unlock', onPress: onUnlock }}
 			/>
 		</View>

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useOffers } from '@/hooks/usePaywall';
 import { useLogEvent } from '@/hooks/useTelemetry';
+import { cn } from '@/lib/classNames';
 
 import PaywallIntro from './PaywallIntro';
 import PaywallLinks from './PaywallLinks';
@@ -18,9 +19,10 @@ import PurchaseForm from './PurchaseForm';
 /** Below this height, divided by the font scale, the plans need the illustration's space. */
 const MIN_ILLUSTRATED_HEIGHT = 720;
 
+/** As tall as the purchase form, so that the screen does not shift when the offers arrive. */
 function OffersStatus({ hasFailed, onRetry }) {
 	return (
-		<View className="min-h-[274px]">
+		<View className="min-h-[286px]">
 			{hasFailed ? (
 				<Notice
 					icon={CloudOff}
@@ -47,10 +49,10 @@ export default function Paywall({ isReturning, isUnconfirmed, storeActions }) {
 	return (
 		<Screen>
 			<ScrollBody bottomInset={bottom}>
-				<View className="grow justify-center gap-3">
+				<View className={cn('grow justify-center', isCompact ? 'gap-3' : 'gap-4')}>
 					{!isCompact && (
 						<View className="max-h-[280px] min-h-24 grow">
-							<SunriseIllustration className="absolute inset-0 h-auto" />
+							<SunriseIllustration className="absolute inset-0 h-full" />
 						</View>
 					)}
 					<PaywallIntro

@@ -15,7 +15,7 @@ const BENEFITS = [
 const ENDED_MESSAGE =
 	'Your subscription isn’t active, but everything you logged is safe on this phone. Subscribe to pick up where you left off.';
 const UNCONFIRMED_MESSAGE =
-	'We couldn’t reach your store to confirm your subscription. Everything you logged is safe on this phone. Go online, then tap Restore.';
+	'We couldn’t reach your store to confirm your subscription. Everything you logged is safe on this phone. It opens again once your store confirms.';
 
 function BenefitList() {
 	return BENEFITS.map(({ icon, text }) => (

@@ -42,6 +42,25 @@ export function listPointSegments(plot, values) {
 	);
 }
 
+/**
+ * @param {number[]} values The values of several series in the interval at `index`.
+ * @returns {{ x: number, y: number }[]} Their points. Those less than `minDistance` apart are moved
+ * sideways, so that no mark hides another.
+ */
+export function listSeparatedPoints(plot, index, values, minDistance) {
+	const ys = values.map((value) => getScoreY(plot, value));
+	return ys.map((y, seriesIndex) => {
+		const isOverlapping = (otherY) => Math.abs(otherY - y) < minDistance;
+		const halfSpan = ((ys.filter(isOverlapping).length - 1) * minDistance) / 2;
+		const centerX = Math.min(
+			Math.max(getIntervalX(plot, index), PLOT_INSET + halfSpan),
+			plot.width - PLOT_INSET - halfSpan,
+		);
+		const precedingCount = ys.slice(0, seriesIndex).filter(isOverlapping).length;
+		return { x: centerX - halfSpan + precedingCount * minDistance, y };
+	});
+}
+
 /** @returns {string} Straight lines through the points of each segment, and none between them. */
 export function createLinePath(segments) {
 	return segments

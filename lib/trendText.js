@@ -7,11 +7,11 @@ export function formatSymptomLabel(symptom) {
 	return symptom.active ? symptom.name : `${symptom.name} (inactive)`;
 }
 
-/** @returns {string} For example `Week of 28 December` or `January 2027`. */
-export function formatIntervalTitle({ unit, intervals }, index, { formatDate, formatMonth }) {
+/** @returns {string} For example `Week of 28 Dec` or `January 2027`. */
+export function formatIntervalTitle({ unit, intervals }, index, { formatShortDate, formatMonth }) {
 	const { startDate } = intervals[index];
 	if (unit === 'month') return formatMonth(getMonth(startDate));
-	return index === intervals.length - 1 ? 'This week' : `Week of ${formatDate(startDate)}`;
+	return index === intervals.length - 1 ? 'This week' : `Week of ${formatShortDate(startDate)}`;
 }
 
 /** @returns {string} For example `Hot flashes 3.8, Brain fog no scores`. */

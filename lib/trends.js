@@ -8,11 +8,15 @@ import { groupEntriesByRange, listRecentWeeks } from './series';
 const MIN_MONTH_COUNT = 6;
 
 /**
+ * @typedef {object} TrendInterval
+ * @property {string} startDate
+ * @property {string} endDate
+ * @property {string | null} firstLoggedDate
+ * @property {Map<string, number>} meanScores By symptom id; omits a symptom without a score.
+ *
  * @typedef {object} Trend
  * @property {'week' | 'month'} unit
- * @property {{ startDate: string, endDate: string, meanScores: Map<string, number> }[]} intervals
- * Consecutive, oldest first, ending with the current one. `meanScores` is keyed by symptom id, and
- * omits a symptom without a score.
+ * @property {TrendInterval[]} intervals Consecutive, oldest first, ending with the current one.
  */
 
 // Keyed by an interval's first entry. Entries are immutable and an edit replaces only its own, so
@@ -41,6 +45,7 @@ function getMeanScores(dayEntries) {
 function createTrend(unit, ranges, dayEntries) {
 	const intervals = groupEntriesByRange(dayEntries, ranges).map((entryGroup, index) => ({
 		...ranges[index],
+		firstLoggedDate: entryGroup[0]?.date ?? null,
 		meanScores: getMeanScores(entryGroup),
 	}));
 	return { unit, intervals };

@@ -9,26 +9,30 @@ import {
 	getIntervalX,
 	getScoreY,
 	listPointSegments,
+	listSeparatedPoints,
 } from '@/lib/chartLayout';
 
 export const AXIS_SCORES = [10, 5, 0];
 
 /** Narrower intervals get thinner lines, and a mark only where a point has no neighbor. */
 const MIN_MARKED_INTERVAL_WIDTH = 8;
+const DENSE_STROKE_SCALE = 0.65;
 const MIN_BAND_WIDTH = 4;
 const MAX_BAND_WIDTH = 24;
 const SELECTED_MARK_RADIUS = 5.5;
+const MIN_SELECTED_MARK_DISTANCE = 9;
 const EVENT_DASH_INTERVALS = [3, 4];
 
 function SeriesLine({ plot, values, seriesStyle, color }) {
 	const { dashIntervals, markShape } = seriesStyle;
 	const isDense = getIntervalWidth(plot) < MIN_MARKED_INTERVAL_WIDTH;
+	const strokeScale = isDense ? DENSE_STROKE_SCALE : 1;
 	const segments = listPointSegments(plot, values);
 	const linePath = createLinePath(segments);
 	const markPath = segments
 		.filter((points) => !isDense || points.length === 1)
 		.flat()
-		.map((point) => createMarkPath(markShape, point, isDense ? 2 : 3))
+		.map((point) => createMarkPath(markShape, point, 3 * strokeScale))
 		.join('');
 
 	return (
@@ -37,11 +41,13 @@ function SeriesLine({ plot, values, seriesStyle, color }) {
 				<Path
 					path={linePath}
 					style="stroke"
-					strokeWidth={isDense ? 1.5 : 2.25}
+					strokeWidth={2.25 * strokeScale}
 					strokeCap="round"
 					strokeJoin="round"
 				>
-					{dashIntervals && <DashPathEffect intervals={dashIntervals} />}
+					{dashIntervals && (
+						<DashPathEffect intervals={dashIntervals.map((length) => length * strokeScale)} />
+					)}
 				</Path>
 			)}
 			{markPath !== '' && <Path path={markPath} />}
@@ -55,15 +61,20 @@ function SelectionBand({ plot, index, color }) {
 	return <RoundedRect x={x} y={0} width={width} height={plot.height} r={width / 2} color={color} />;
 }
 
-function SelectedMark({ plot, index, value, markShape, color, outlineColor }) {
-	const point = { x: getIntervalX(plot, index), y: getScoreY(plot, value) };
-	const path = createMarkPath(markShape, point, SELECTED_MARK_RADIUS);
-	return (
-		<>
-			<Path path={path} color={outlineColor} style="stroke" strokeWidth={2.5} />
-			<Path path={path} color={color} />
-		</>
-	);
+function SelectedMarks({ plot, index, seriesList, colors }) {
+	const scoredSeries = seriesList.filter(({ values }) => values[index] !== null);
+	const selectedValues = scoredSeries.map(({ values }) => values[index]);
+	const points = listSeparatedPoints(plot, index, selectedValues, MIN_SELECTED_MARK_DISTANCE);
+
+	return scoredSeries.map(({ symptom, seriesStyle }, seriesIndex) => {
+		const path = createMarkPath(seriesStyle.markShape, points[seriesIndex], SELECTED_MARK_RADIUS);
+		return (
+			<Group key={symptom.id}>
+				<Path path={path} color={colors.card} style="stroke" strokeWidth={2.5} />
+				<Path path={path} color={colors[seriesStyle.colorName]} />
+			</Group>
+		);
+	});
 }
 
 /** The lines and marks of a chart, without text. Context does not reach a canvas's children. */
@@ -73,7 +84,6 @@ export default function PlotCanvas({ plot, seriesList, eventXs, selectedIndex })
 		'',
 	);
 	const eventPath = eventXs.map((x) => `M${x} 0V${getScoreY(plot, 0)}`).join('');
-	const selectedSeries = seriesList.filter(({ values }) => values[selectedIndex] !== null);
 
 	return (
 		<Canvas style={StyleSheet.absoluteFill}>
@@ -95,17 +105,7 @@ export default function PlotCanvas({ plot, seriesList, eventXs, selectedIndex })
 					color={colors[seriesStyle.colorName]}
 				/>
 			))}
-			{selectedSeries.map(({ symptom, values, seriesStyle }) => (
-				<SelectedMark
-					key={symptom.id}
-					plot={plot}
-					index={selectedIndex}
-					value={values[selectedIndex]}
-					markShape={seriesStyle.markShape}
-					color={colors[seriesStyle.colorName]}
-					outlineColor={colors.card}
-				/>
-			))}
+			<SelectedMarks plot={plot} index={selectedIndex} seriesList={seriesList} colors={colors} />
 		</Canvas>
 	);
 }

@@ -91,7 +91,7 @@ export default function TrendChart({ trend, seriesList, events, hint, selectedIn
 						renderLabel={(text) => <NumberBadge text={text} />}
 					/>
 				)}
-				<View testID="chart-plot" onLayout={handleLayout} className="min-h-48 justify-center py-5">
+				<View testID="chart-plot" onLayout={handleLayout} className="min-h-52 justify-center py-5">
 					<ScoreAxis textScale={textScale} />
 					{plot && <PlotCanvas {...{ plot, seriesList, eventXs, selectedIndex }} />}
 					{hint !== null && (

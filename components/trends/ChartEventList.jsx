@@ -33,11 +33,11 @@ export default function ChartEventList({ events }) {
 					role="button"
 					aria-label={`${title}, ${formatDate(date)}`}
 					onPress={() => router.push(`/more/events/${id}`)}
-					className="min-h-11 flex-row items-center gap-2.5 py-1 active:opacity-60"
+					className="min-h-11 flex-row items-center gap-2.5 py-1.5 active:opacity-60"
 				>
 					<NumberBadge text={hiddenCount + index + 1} />
-					<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-						<Text variant="secondary" weight="medium" className="shrink">
+					<View className="flex-1">
+						<Text variant="secondary" weight="medium">
 							{title}
 						</Text>
 						<Text variant="caption" tone="muted">

@@ -6,21 +6,25 @@ import SeriesSwatch from '@/components/charts/SeriesSwatch';
 import { Icon } from '@/components/ui/icon';
 import { NonShrinkingView } from '@/components/ui/non-shrinking-view';
 import { Text } from '@/components/ui/text';
-import { useDateFormatter } from '@/context/DateProvider';
-import { getMonth } from '@/lib/dates';
+import { useDateFormatter, useToday } from '@/context/DateProvider';
 import { formatMeanScore } from '@/lib/scores';
 import { describeIntervalValues, formatIntervalTitle, formatSymptomLabel } from '@/lib/trendText';
+import { countWeeksAgo } from '@/lib/weekSummary';
 
-function getIntervalUrl({ unit, intervals }, index) {
-	const { startDate } = intervals[index];
-	if (unit === 'month') return `/calendar?month=${getMonth(startDate)}`;
-	return index === intervals.length - 1 ? '/week' : `/week?date=${startDate}`;
+function getWeekUrl({ startDate, firstLoggedDate }, today) {
+	const date = firstLoggedDate ?? startDate;
+	// The current week has no parameter, so that it follows today.
+	return countWeeksAgo(date, today) === 0 ? '/week' : `/week?date=${date}`;
 }
 
-/** The chart's legend, with the values of the interval at `index` and a link to that interval. */
+/**
+ * The chart's legend, with the values of the interval at `index` and a link to its Week Summary.
+ * For a month, that is the summary of its first logged week.
+ */
 export default function IntervalReadout({ trend, seriesList, index }) {
+	const today = useToday();
 	const title = formatIntervalTitle(trend, index, useDateFormatter());
-	const linkText = `See ${trend.unit}`;
+	const linkText = trend.unit === 'week' ? 'See week' : 'See first week';
 
 	return (
 		<View>
@@ -28,7 +32,7 @@ export default function IntervalReadout({ trend, seriesList, index }) {
 				<Pressable
 					role="button"
 					aria-label={`${linkText}: ${title}`}
-					onPress={() => router.navigate(getIntervalUrl(trend, index))}
+					onPress={() => router.navigate(getWeekUrl(trend.intervals[index], today))}
 					className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 active:opacity-60"
 				>
 					<Text variant="secondary" weight="semibold" className="shrink">

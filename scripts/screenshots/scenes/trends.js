@@ -7,7 +7,55 @@ async function tapChart({ page }, fraction) {
 const scrollToText = ({ page }, text) =>
 	page.getByText(text).evaluate((element) => element.scrollIntoView());
 
+async function addEvents({ press, type }, titles) {
+	for (const title of titles) {
+		await press('Add a treatment or change');
+		await type('What changed?', title);
+		await press('Add');
+	}
+}
+
+/** Leaves too short a journal for the sample's effects to be found. */
+async function removeEntriesBefore({ page }, date) {
+	await page.evaluate((startDate) => {
+		const { localStorage } = globalThis;
+		Object.keys(localStorage)
+			.filter((key) => key.includes('dayEntries/') && key.slice(-startDate.length) < startDate)
+			.forEach((key) => localStorage.removeItem(key));
+	}, date);
+	await page.reload();
+}
+
 module.exports = [
+	{
+		name: 'trends-close-events',
+		url: '/more/events?journal=6-months',
+		async prepare(actions) {
+			await addEvents(actions, [
+				'Switched from the patch to estradiol gel, two pumps each day',
+				'Cut out caffeine',
+				'Started magnesium',
+			]);
+			await actions.press('Back');
+			await actions.press('Trends', 'tab');
+		},
+	},
+	{
+		name: 'trends-no-patterns',
+		url: '/trends?journal=6-months',
+		async prepare(actions) {
+			await removeEntriesBefore(actions, '2026-12-07');
+			await scrollToText(actions, 'No clear patterns');
+		},
+	},
+	{
+		name: 'trends-all-loading',
+		url: '/trends?journal=15-years',
+		async prepare({ page, press }) {
+			await page.clock.pauseAt('2027-01-14T10:00:00Z');
+			await press('All', 'radio');
+		},
+	},
 	{ name: 'trends-empty', url: '/trends?journal=empty' },
 	{ name: 'trends-first-week', url: '/trends?journal=3-days' },
 	{ name: 'trends-4-weeks', url: '/trends?journal=6-months&range=4' },

@@ -12,16 +12,15 @@ import { createAppointmentQuestionFormSchema } from '@/schemas/appointmentQuesti
 
 /** Adds a question. With `question`, it edits or deletes that one. */
 export default function QuestionSheet({ question, onClose }) {
-	const otherQuestions = useItemList('appointmentQuestions').filter(
-		({ id }) => id !== question?.id,
-	);
+	const questionId = question?.id;
+	const otherQuestions = useItemList('appointmentQuestions').filter(({ id }) => id !== questionId);
 	const { add, update, remove } = useItemListActions('appointmentQuestions');
 	const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 	const { control, isDirty, submit } = useSheetForm({
 		schema: createAppointmentQuestionFormSchema(otherQuestions),
 		defaultValues: question ?? { text: '' },
 		onSave(fields) {
-			if (question) update(question.id, fields);
+			if (question) update(questionId, fields);
 			else add(fields);
 			onClose();
 		},
@@ -34,7 +33,7 @@ export default function QuestionSheet({ question, onClose }) {
 
 	function deleteQuestion() {
 		onClose();
-		remove(question.id);
+		remove(questionId);
 	}
 
 	return (

@@ -9,10 +9,10 @@ import { formatMeanScore } from '@/lib/scores';
 import { formatCount } from '@/lib/text';
 import { formatSymptomLabel } from '@/lib/trendText';
 
-const MIN_SPARKLINE_WIDTH = 52;
+const MIN_SPARKLINE_WIDTH = 44;
 const MAX_SPARKLINE_WIDTH = 200;
 /** The width that the margins, the symptom's text and its mean need. */
-const RESERVED_WIDTH = 290;
+const RESERVED_WIDTH = 300;
 
 function describeWeeklyMeans(weeklyMeans) {
 	const values = weeklyMeans.map((mean) => (mean === null ? 'no scores' : formatMeanScore(mean)));
@@ -30,7 +30,7 @@ function SymptomRow({ summary, sparklineWidth }) {
 			accessible
 			aria-label={`${name}, average ${meanText}, 7 or more ${highDaysText}`}
 			accessibilityHint={describeWeeklyMeans(weeklyMeans)}
-			className="flex-row flex-wrap items-center gap-x-2 gap-y-1 py-3"
+			className="flex-row flex-wrap items-center gap-1 py-3"
 		>
 			<View className="shrink">
 				<Text weight="semibold">{name}</Text>

@@ -89,7 +89,7 @@ export default function TreatmentsCard({ treatments, earlierEvents }) {
 					key={event.id}
 					event={event}
 					icon={null}
-					subtitle={`Earlier, on ${formatDate(event.date)}`}
+					value={`Earlier, on ${formatDate(event.date)}`}
 				/>
 			))}
 			{hasComparisons && (

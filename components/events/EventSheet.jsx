@@ -16,14 +16,15 @@ import EventDateField from './EventDateField';
 /** Adds a treatment or change. With `event` it edits that one, and can ask for `onDelete`. */
 export default function EventSheet({ event, onDelete, onClose }) {
 	const today = useToday();
-	const otherEvents = useItemList('timelineEvents').filter(({ id }) => id !== event?.id);
+	const eventId = event?.id;
+	const otherEvents = useItemList('timelineEvents').filter(({ id }) => id !== eventId);
 	const { add, update } = useItemListActions('timelineEvents');
 	const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 	const { control, isDirty, submit } = useSheetForm({
 		schema: createTimelineEventFormSchema(otherEvents, today),
 		defaultValues: event ?? { title: '', date: today, note: '' },
 		onSave(fields) {
-			if (event) update(event.id, fields);
+			if (event) update(eventId, fields);
 			else add(fields);
 			onClose();
 		},

@@ -17,6 +17,15 @@ module.exports = [
 			await actions.press('Soft tone', 'switch');
 		},
 	},
+	{
+		name: 'relax-reduced-motion',
+		url,
+		async prepare(actions) {
+			await actions.page.emulateMedia({ reducedMotion: 'reduce' });
+			await actions.page.reload();
+			await runSession(actions, 67000);
+		},
+	},
 	{ name: 'relax-completed', url, prepare: (actions) => runSession(actions, 180000) },
 	{
 		name: 'relax-ended-early',

@@ -2,7 +2,7 @@
 export const MAX_QUERY_LENGTH = 100;
 
 // Excerpt lengths count clusters: characters as the user sees them.
-const LEADING_CONTEXT_LENGTH = 40;
+const LEADING_CONTEXT_LENGTH = 60;
 const TRAILING_CONTEXT_LENGTH = 100;
 const ELLIPSIS = '…';
 

@@ -61,7 +61,7 @@ export default function CalendarPager({
 					aria-label={title}
 					accessibilityHint={titleHint}
 					onPress={onTitlePress}
-					className="min-h-11 shrink flex-row items-center gap-1 pl-3 active:opacity-60"
+					className="-mx-1 min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
 				>
 					<Text variant="heading" className="shrink text-center">
 						{title}

@@ -1,15 +1,13 @@
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { formatSymptomLabel } from '@/lib/trendText';
 
 /** Chooses what colors the days: one of `symptoms`, or the day's mean for a null `symptomId`. */
 export default function ColoringChips({ symptoms, symptomId, onChange }) {
 	const options = [
 		{ id: null, label: 'Day’s average' },
-		...symptoms.map(({ id, name, active }) => ({
-			id,
-			label: active ? name : `${name} (inactive)`,
-		})),
+		...symptoms.map((symptom) => ({ id: symptom.id, label: formatSymptomLabel(symptom) })),
 	];
 
 	return (

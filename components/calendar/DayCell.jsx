@@ -9,7 +9,7 @@ import { cn } from '@/lib/classNames';
 
 import { PeriodMark, ScoreDot } from './DayMarks';
 
-const cellVariants = cva('min-h-[50px] items-center justify-center rounded-[14px] border-2', {
+const cellVariants = cva('min-h-[46px] items-center justify-center rounded-[14px] border-[1.5px]', {
 	variants: {
 		fill: {
 			none: 'bg-card',
@@ -57,6 +57,7 @@ export default function DayCell({ date: dateData, marking = {}, onPress }) {
 					tone={isSelected ? 'onPrimary' : 'default'}
 					numberOfLines={1}
 					adjustsFontSizeToFit
+					className="self-stretch text-center"
 				>
 					{dateData.day}
 				</Text>

@@ -11,7 +11,7 @@ import { useToast } from '@/hooks/useToast';
 /** One day of an expanded run. A future-dated day, left by a time-zone change, is read-only. */
 export default function PeriodDayRow({ date }) {
 	const isReadOnly = date > useToday();
-	const { formatDate, formatDateWithWeekday } = useDateFormatter();
+	const { formatShortDate, formatDateWithWeekday } = useDateFormatter();
 	const showToast = useToast();
 	const { setPeriod } = useDayEntryActions(date);
 	const flow = useDayEntryValue(date, (dayEntry) => dayEntry?.flow);
@@ -19,7 +19,7 @@ export default function PeriodDayRow({ date }) {
 
 	function deletePeriodDay() {
 		// The toast goes first, so that the message of a refused edit replaces it.
-		showToast(`${formatDate(date)} is no longer a period day.`, {
+		showToast(`${formatShortDate(date)} removed from your period log.`, {
 			action: { label: 'Undo', onPress: () => setPeriod(true, flow) },
 		});
 		setPeriod(false);
@@ -40,6 +40,7 @@ export default function PeriodDayRow({ date }) {
 					className="-mr-3"
 				/>
 			</View>
+
 			<FlowPicker
 				label={`Flow on ${dateText}`}
 				flow={flow}

@@ -28,6 +28,12 @@ describe('days', () => {
 		expect(getButton('Monday 12 October, high, period')).toBeOnTheScreen();
 	});
 
+	test('day numbers scale with the system font', async () => {
+		await openCalendar();
+		expect(screen.getByText('12')).toHaveProp('maxFontSizeMultiplier', 2);
+		expect(screen.getByText('12')).not.toHaveProp('allowFontScaling', false);
+	});
+
 	test('in Los Angeles, tapping the 28th opens the 28th', async () => {
 		const device = createFakeDevice({ timeZone: 'America/Los_Angeles' });
 		await openCalendar({ now: new Date('2027-01-30T04:00:00Z'), services: { device } });
@@ -121,7 +127,7 @@ describe('figures', () => {
 
 	test('an empty month says what to do', async () => {
 		await openCalendar();
-		expect(screen.getByText(/^Nothing logged this month/)).toBeOnTheScreen();
+		expect(screen.getByText(/^Nothing logged. Tap a day/)).toBeOnTheScreen();
 	});
 
 	test('the Period log row counts the days and opens the log', async () => {

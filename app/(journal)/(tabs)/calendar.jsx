@@ -22,8 +22,8 @@ const VIEW_OPTIONS = [
 	{ value: 'year', label: 'Year' },
 ];
 const EMPTY_MESSAGES = {
-	month: 'Nothing logged this month. Tap a day to fill it in.',
-	year: 'Nothing logged this year. Tap a month to open it.',
+	month: 'Nothing logged. Tap a day to fill it in.',
+	year: 'Nothing logged. Tap a month to open it.',
 };
 
 export default function CalendarScreen() {

@@ -13,7 +13,7 @@ const IMPORT_TIERS = [
 	['constants'],
 ];
 const NON_PRODUCT_DIRECTORIES = ['dev', 'test', 'scripts'];
-const TEST_FILES = ['**/__tests__/**', 'test/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', '**/*.bench.js'];
 
 const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', 'react-native-calendars'].map(
 	(name) => ({

@@ -13,7 +13,7 @@ const nameSchema = createLineSchema({
 /** A `Symptom` or a `Factor`. */
 export const catalogItemSchema = z.object({
 	id: idSchema,
-	name: nameSchema,
+	name: z.string().min(1).max(MAX_NAME_LENGTH),
 	builtIn: z.boolean(),
 	active: z.boolean(),
 	sortOrder: z.int(),

@@ -10,13 +10,16 @@ const scoreSchema = z.custom(
 	`A score is a whole number from ${MIN_SCORE} to ${MAX_SCORE}.`,
 );
 
-export const dayEntrySchema = z.object({
-	id: idSchema,
-	date: dateSchema,
-	note: noteSchema,
-	period: z.boolean(),
-	updatedAt: instantSchema,
-	scores: z.record(z.string(), scoreSchema),
-	flow: createOptionSchema(FLOW_OPTIONS).optional(),
-	factorIds: z.array(idSchema).optional(),
-});
+// Compiled, because a screen can decode years of entries; see docs/performance.md.
+export const dayEntrySchema = z.compile(
+	z.object({
+		id: idSchema,
+		date: dateSchema,
+		note: noteSchema,
+		period: z.boolean(),
+		updatedAt: instantSchema,
+		scores: z.record(z.string(), scoreSchema),
+		flow: createOptionSchema(FLOW_OPTIONS).optional(),
+		factorIds: z.array(idSchema).optional(),
+	}),
+);

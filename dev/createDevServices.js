@@ -17,7 +17,8 @@ import { createFakeStorage } from './fakeStorage';
 function createBillingFromCache(storage) {
 	const rawText = storage.getString(STORAGE_KEYS.entitlementCache);
 	const { active, plan, expiresAt } = decodeRecord(rawText, entitlementCacheSchema).value ?? {};
-	return createFakeBilling(active ? { subscription: 'active', plan, expiresAt } : {});
+	const isCurrent = active && Date.parse(expiresAt) > Date.now();
+	return createFakeBilling(isCurrent ? { subscription: 'active', plan, expiresAt } : {});
 }
 
 /** The fakes, over storage that survives a reload and is separate from the production journal. */

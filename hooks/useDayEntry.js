@@ -1,8 +1,7 @@
 import { useRepositories } from '@/context/RepositoriesProvider';
-import { FutureDateError } from '@/repositories/dayEntryRepository';
 
+import { useFutureDateGuard } from './useFutureDateGuard';
 import { useRepositoryValue } from './useRepositoryValue';
-import { useToast } from './useToast';
 
 /**
  * Reads one primitive from the entry of `date`, so that an edit re-renders only what shows it.
@@ -19,17 +18,7 @@ export function useIsDayUnreadable(date) {
 /** The edits of one day. Each is stored before it returns. */
 export function useDayEntryActions(date) {
 	const { dayEntries } = useRepositories();
-	const showToast = useToast();
-
-	// A time-zone change can put the open day in the future before the screen has noticed.
-	function applyEdit(edit) {
-		try {
-			edit();
-		} catch (error) {
-			if (!(error instanceof FutureDateError)) throw error;
-			showToast('That day hasn’t started yet where you are.', { tone: 'error' });
-		}
-	}
+	const applyEdit = useFutureDateGuard('That day hasn’t started yet where you are.');
 
 	return {
 		setScores: (scores) => applyEdit(() => dayEntries.setScores(date, scores)),

@@ -26,12 +26,13 @@ export function usePeriodDates() {
 /** @returns {object[] | null} Every entry, decoded in batches so that input stays responsive. */
 export function useAllDayEntries() {
 	const { dayEntries } = useRepositories();
-	const [isLoaded, setIsLoaded] = useState(false);
+	const [isLoaded, setIsLoaded] = useState(dayEntries.isPreloaded);
 
 	useEffect(() => {
 		let timeoutId = setTimeout(loadBatch);
 		function loadBatch() {
-			if (dayEntries.preloadBatch()) setIsLoaded(true);
+			dayEntries.preloadBatch();
+			if (dayEntries.isPreloaded()) setIsLoaded(true);
 			else timeoutId = setTimeout(loadBatch);
 		}
 		return () => clearTimeout(timeoutId);

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import { useRepositories } from '@/context/RepositoriesProvider';
 
 import { useRepositoryValue } from './useRepositoryValue';
@@ -7,6 +10,14 @@ export function useUnsavedChanges() {
 	const { faults } = useRepositories();
 	const hasUnsavedChanges = useRepositoryValue(faults.hasUnsavedChanges);
 	return { hasUnsavedChanges, retryWrites: faults.retryWrites };
+}
+
+/** Tells a screen reader about a failed write. Call it once, at the root. */
+export function useUnsavedChangesAnnouncement() {
+	const { hasUnsavedChanges } = useUnsavedChanges();
+	useEffect(() => {
+		if (hasUnsavedChanges) AccessibilityInfo.announceForAccessibility('Your changes aren’t saved.');
+	}, [hasUnsavedChanges]);
 }
 
 /** The storage keys that could not be read, until the user dismisses them. */

@@ -11,6 +11,8 @@ const DURATION_WITH_ACTION_MS = 8000;
 function showToast(message, { tone = 'default', action } = {}) {
 	Toast.show({
 		type: 'message',
+		// An action belongs within the thumb's reach; a plain message must not cover a main button.
+		position: action ? 'bottom' : 'top',
 		text1: message,
 		props: { tone, action },
 		visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,

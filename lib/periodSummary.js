@@ -1,11 +1,11 @@
 import { FLOW_OPTIONS } from '@/constants/options';
 
 import { addDays } from './dates';
-import { findCycles } from './periods';
+import { findCycles, MAX_GAP_DAYS_WITHIN_PERIOD } from './periods';
 import { formatCount } from './text';
 
 /** A period day can continue a period whose previous day is at most this many days earlier. */
-const CONTINUATION_DAY_COUNT = 3;
+const CONTINUATION_DAY_COUNT = MAX_GAP_DAYS_WITHIN_PERIOD + 1;
 
 /**
  * @typedef {object} PeriodSummary

@@ -1,7 +1,7 @@
-import { addDays, countDaysBetween } from './dates';
+import { countDaysBetween } from './dates';
 
 /** Runs with at most this many days between them count as one period for cycle lengths. */
-const MAX_GAP_DAYS_WITHIN_PERIOD = 2;
+export const MAX_GAP_DAYS_WITHIN_PERIOD = 2;
 
 /**
  * @typedef {{ startDate: string, endDate: string, dates: string[] }} PeriodRun
@@ -11,7 +11,7 @@ function groupDates(periodDates, maxGapDays) {
 	const groups = [];
 	for (const date of periodDates) {
 		const lastGroup = groups.at(-1);
-		if (lastGroup && date <= addDays(lastGroup.endDate, maxGapDays + 1)) {
+		if (lastGroup && countDaysBetween(lastGroup.endDate, date) <= maxGapDays + 1) {
 			lastGroup.endDate = date;
 			lastGroup.dates.push(date);
 		} else {

@@ -1,11 +1,7 @@
+import { formatItemLabel } from './catalogItems';
 import { getMonth } from './dates';
 import { formatMeanScore } from './scores';
 import { formatCount } from './text';
-
-/** @returns {string} The name of `symptom`, followed by `(inactive)` if it is. */
-export function formatSymptomLabel(symptom) {
-	return symptom.active ? symptom.name : `${symptom.name} (inactive)`;
-}
 
 /** @returns {string} For example `Week of 28 Dec` or `January 2027`. */
 export function formatIntervalTitle({ unit, intervals }, index, { formatShortDate, formatMonth }) {
@@ -19,7 +15,7 @@ export function describeIntervalValues(seriesList, index) {
 	return seriesList
 		.map(({ symptom, values }) => {
 			const valueText = values[index] === null ? 'no scores' : formatMeanScore(values[index]);
-			return `${formatSymptomLabel(symptom)} ${valueText}`;
+			return `${formatItemLabel(symptom)} ${valueText}`;
 		})
 		.join(', ');
 }
@@ -43,7 +39,7 @@ export function describeTrend({ unit, intervals }, seriesList) {
 	return [
 		`Chart of ${unit}ly averages over ${formatCount(intervals.length, unit)}.`,
 		...seriesList.map(
-			({ symptom, values }) => `${formatSymptomLabel(symptom)}: ${describeValues(values)}.`,
+			({ symptom, values }) => `${formatItemLabel(symptom)}: ${describeValues(values)}.`,
 		),
 	].join(' ');
 }

@@ -98,12 +98,12 @@ export function createDayEntryRepository({ store, getToday }) {
 		getDates: dateIndex.get,
 		getPeriodDates: periodIndex.get,
 		getAll: () => (allEntries ??= getEntries(dateIndex.get())),
-		/** Decodes the next batch for `getAll`. @returns {boolean} Whether every day is decoded. */
+		/** Decodes the next batch of days, so that `getAll` does not decode them all at once. */
 		preloadBatch() {
 			getEntries(dateIndex.get().slice(preloadedCount, preloadedCount + PRELOAD_BATCH_SIZE));
 			preloadedCount += PRELOAD_BATCH_SIZE;
-			return preloadedCount >= dateIndex.get().length;
 		},
+		isPreloaded: () => preloadedCount > 0 && preloadedCount >= dateIndex.get().length,
 
 		/** @param {Record<string, number | null>} scores A null score is removed. */
 		setScores: (date, scores) => updateEntry(date, (entry) => applyScores(entry, scores)),

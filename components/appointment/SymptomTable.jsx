@@ -5,9 +5,9 @@ import Sparkline from '@/components/charts/Sparkline';
 import { Card, RowCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { formatMeanScore } from '@/lib/scores';
 import { formatCount } from '@/lib/text';
-import { formatSymptomLabel } from '@/lib/trendText';
 
 const MIN_SPARKLINE_WIDTH = 44;
 const MAX_SPARKLINE_WIDTH = 200;
@@ -21,7 +21,7 @@ function describeWeeklyMeans(weeklyMeans) {
 
 function SymptomRow({ summary, sparklineWidth }) {
 	const { symptom, meanScore, scoredDayCount, highDayCount, weeklyMeans } = summary;
-	const name = formatSymptomLabel(symptom);
+	const name = formatItemLabel(symptom);
 	const meanText = formatMeanScore(meanScore);
 	const highDaysText = `on ${highDayCount} of ${formatCount(scoredDayCount, 'day')}`;
 

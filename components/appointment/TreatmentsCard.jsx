@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import EventRow from '@/components/events/EventRow';
 import { Text } from '@/components/ui/text';
 import { useDateFormatter } from '@/context/DateProvider';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { COMPARISON_WEEK_COUNT } from '@/lib/eventComparison';
 import { formatMeanScore } from '@/lib/scores';
 import { formatCount, pluralizeNoun } from '@/lib/text';
-import { formatSymptomLabel } from '@/lib/trendText';
 
 import SummaryCard from './SummaryCard';
 
@@ -25,7 +25,7 @@ function MeanCell({ meanScore, scoredDayCount }) {
 }
 
 function ComparisonRow({ symptom, before, since }) {
-	const name = formatSymptomLabel(symptom);
+	const name = formatItemLabel(symptom);
 	const describeMean = ({ meanScore, scoredDayCount }, sideName) =>
 		`${formatMeanScore(meanScore)} over ${formatCount(scoredDayCount, 'day')} ${sideName}`;
 

@@ -1,13 +1,13 @@
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { formatSymptomLabel } from '@/lib/trendText';
+import { formatItemLabel } from '@/lib/catalogItems';
 
 /** Chooses what colors the days: one of `symptoms`, or the day's mean for a null `symptomId`. */
 export default function ColoringChips({ symptoms, symptomId, onChange }) {
 	const options = [
 		{ id: null, label: 'Day’s average' },
-		...symptoms.map((symptom) => ({ id: symptom.id, label: formatSymptomLabel(symptom) })),
+		...symptoms.map((symptom) => ({ id: symptom.id, label: formatItemLabel(symptom) })),
 	];
 
 	return (

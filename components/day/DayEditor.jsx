@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 
+import DayEventList from '@/components/events/DayEventList';
+import BleedingNotice from '@/components/periods/BleedingNotice';
 import { Card, RowCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -39,6 +41,7 @@ export default function DayEditor({
 					message="You can log it again here."
 				/>
 			)}
+			<DayEventList date={date} />
 			{canFill && <QuickFillBar date={date} isToday={isToday} />}
 			{symptoms.length > 0 ? (
 				<RowCard>
@@ -56,6 +59,7 @@ export default function DayEditor({
 				</Card>
 			)}
 			<PeriodCard {...dayProps} />
+			<BleedingNotice date={date} />
 			<NoteCard {...dayProps} onActivity={onNoteActivity} onBlur={onNoteBlur} />
 			<FactorChips date={date} isReadOnly={isReadOnly} />
 		</>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useDayCatalog } from '@/hooks/useDayCatalog';
 import { useDayEntryActions, useDayEntryValue } from '@/hooks/useDayEntry';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { hasFactor } from '@/lib/dayEntries';
 
 function FactorChip({ factor, date, isReadOnly }) {
@@ -16,7 +17,7 @@ function FactorChip({ factor, date, isReadOnly }) {
 
 	return (
 		<Chip
-			label={factor.active ? factor.name : `${factor.name} (inactive)`}
+			label={formatItemLabel(factor)}
 			isSelected={isSelected}
 			disabled={isReadOnly}
 			onPress={() => setFactor(factor.id, !isSelected)}

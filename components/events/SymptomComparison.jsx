@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { BarList } from '@/components/ui/bar';
 import { Text } from '@/components/ui/text';
 import { MAX_SCORE } from '@/constants/limits';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { describeComparison } from '@/lib/eventComparison';
 import { formatMeanScore } from '@/lib/scores';
 import { formatCount } from '@/lib/text';
-import { formatSymptomLabel } from '@/lib/trendText';
 
 function listBars({ before, since }) {
 	return [
@@ -28,7 +28,7 @@ export default function SymptomComparison({ comparison }) {
 		<View className="gap-2 py-4">
 			<View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
 				<Text weight="semibold" className="shrink">
-					{formatSymptomLabel(comparison.symptom)}
+					{formatItemLabel(comparison.symptom)}
 				</Text>
 				<Text variant="secondary" tone="muted">
 					{describeComparison(comparison)}

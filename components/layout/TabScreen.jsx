@@ -1,22 +1,26 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 
 import Screen from './Screen';
 
+/** The actions wrap below the title only when it would get less than this, at normal text size. */
+const MIN_TITLE_WIDTH = 136;
+
 /** The root screen of a tab: a large title, with `subtitle` above it, that scrolls with the cards. */
 export default function TabScreen({ title, subtitle, actions, children }) {
 	const scrollViewRef = useRef(null);
+	const { fontScale } = useWindowDimensions();
 	useScrollToTop(scrollViewRef);
 
 	return (
 		<Screen>
 			<ScrollBody ref={scrollViewRef} bottomInset={0}>
-				<View className="min-h-[58px] flex-row flex-wrap items-end justify-between gap-2">
-					<View className="shrink">
+				<View className="min-h-[58px] flex-row flex-wrap content-end items-end justify-end gap-2">
+					<View className="grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
 						{!!subtitle && (
 							<Text variant="secondary" tone="muted">
 								{subtitle}
@@ -26,7 +30,7 @@ export default function TabScreen({ title, subtitle, actions, children }) {
 							{title}
 						</Text>
 					</View>
-					<View className="flex-row gap-2">{actions}</View>
+					{actions && <View className="flex-row gap-2">{actions}</View>}
 				</View>
 				{children}
 			</ScrollBody>

@@ -5,8 +5,8 @@ import Wind from 'lucide-react-native/icons/wind';
 
 import { RowCard } from '@/components/ui/card';
 import { useToday } from '@/context/DateProvider';
+import { useItemList } from '@/hooks/useItemList';
 import { usePeriodDates } from '@/hooks/useJournalHistory';
-import { useTimelineEventCount } from '@/hooks/useTimelineEventCount';
 import { findLastPeriodDay } from '@/lib/periods';
 import { formatCount, formatNumber } from '@/lib/text';
 
@@ -21,7 +21,7 @@ function formatDaysAgo(dayCount) {
 export default function RecordLinks() {
 	const today = useToday();
 	const lastPeriodDay = findLastPeriodDay(usePeriodDates() ?? [], today);
-	const eventCount = useTimelineEventCount();
+	const eventCount = useItemList('timelineEvents').length;
 
 	return (
 		<RowCard>

@@ -5,9 +5,9 @@ import { getCatalogIcon } from '@/components/catalog/catalogIcons';
 import { RowCard } from '@/components/ui/card';
 import { PressableRow, Row } from '@/components/ui/row';
 import { useDateFormatter } from '@/context/DateProvider';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { formatMeanScore } from '@/lib/scores';
 import { formatCount } from '@/lib/text';
-import { formatSymptomLabel } from '@/lib/trendText';
 
 function describeHighestSymptom({ meanScore, scoredDayCount }) {
 	const dayCountText = formatCount(scoredDayCount, 'day');
@@ -24,7 +24,7 @@ export default function Highlights({ highestSymptom, easiestDay }) {
 			{highestSymptom !== null && (
 				<Row
 					icon={getCatalogIcon(highestSymptom.symptom)}
-					title={formatSymptomLabel(highestSymptom.symptom)}
+					title={formatItemLabel(highestSymptom.symptom)}
 					subtitle={describeHighestSymptom(highestSymptom)}
 				/>
 			)}

@@ -7,8 +7,9 @@ import { Icon } from '@/components/ui/icon';
 import { NonShrinkingView } from '@/components/ui/non-shrinking-view';
 import { Text } from '@/components/ui/text';
 import { useDateFormatter, useToday } from '@/context/DateProvider';
+import { formatItemLabel } from '@/lib/catalogItems';
 import { formatMeanScore } from '@/lib/scores';
-import { describeIntervalValues, formatIntervalTitle, formatSymptomLabel } from '@/lib/trendText';
+import { describeIntervalValues, formatIntervalTitle } from '@/lib/trendText';
 import { countWeeksAgo } from '@/lib/weekSummary';
 
 function getWeekUrl({ startDate, firstLoggedDate }, today) {
@@ -55,7 +56,7 @@ export default function IntervalReadout({ trend, seriesList, index }) {
 				>
 					<SeriesSwatch seriesStyle={series.seriesStyle} hasLine />
 					<Text variant="secondary" tone="muted" className="flex-1">
-						{formatSymptomLabel(series.symptom)}
+						{formatItemLabel(series.symptom)}
 					</Text>
 					<Text variant="secondary" weight="semibold" className="min-w-9 text-right">
 						{series.values[index] === null ? '–' : formatMeanScore(series.values[index])}

@@ -5,7 +5,7 @@ import SeriesSwatch from '@/components/charts/SeriesSwatch';
 import { Chip } from '@/components/ui/chip';
 import { MAX_SERIES_COUNT, SERIES_STYLES } from '@/constants/trendSeries';
 import { useToast } from '@/hooks/useToast';
-import { formatSymptomLabel } from '@/lib/trendText';
+import { formatItemLabel } from '@/lib/catalogItems';
 
 /**
  * Chooses the chart's symptoms. Those selected at mount come first, and the order then stays, so
@@ -38,7 +38,7 @@ export default function SymptomChips({ symptoms, selection }) {
 				return (
 					<Chip
 						key={symptom.id}
-						label={formatSymptomLabel(symptom)}
+						label={formatItemLabel(symptom)}
 						isSelected={seriesStyle !== undefined}
 						onPress={() => toggleSymptom(symptom)}
 					>

@@ -30,7 +30,7 @@ export function SegmentedControl({ label, options, value, isDisabled, onChange }
 					>
 						<View
 							className={cn(
-								'grow items-center justify-center rounded-[19px] px-1.5 py-1',
+								'grow items-center justify-center rounded-[19px] px-1 py-1',
 								isSelected ? 'bg-card' : 'bg-muted',
 							)}
 						>

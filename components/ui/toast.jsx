@@ -8,6 +8,7 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
+const TOP_OFFSET = 8;
 /** Clears the tab bar and a floating add button. */
 const BOTTOM_OFFSET = 84;
 const TOAST_SHADOW = { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)' };
@@ -44,12 +45,12 @@ const TOAST_CONFIG = { message: (params) => <ToastCard {...params} /> };
 
 /** Draws the toasts of `useToast`. */
 export function ToastHost() {
-	const { bottom } = useSafeAreaInsets();
+	const { top, bottom } = useSafeAreaInsets();
 	return (
 		<Toast
 			config={TOAST_CONFIG}
 			type="message"
-			position="bottom"
+			topOffset={top + TOP_OFFSET}
 			bottomOffset={bottom + BOTTOM_OFFSET}
 		/>
 	);

@@ -60,3 +60,16 @@ test('cancelling Clear day keeps the entry', async () => {
 	await press('Keep it');
 	expect(readStoredDay(services, YESTERDAY)).toMatchObject(FULL_ENTRY);
 });
+
+test('a treatment of that day is shown, and opens its page', async () => {
+	const timelineEvents = [{ id: 'patch', date: YESTERDAY, title: 'Started HRT patch', note: '' }];
+	await renderApp({ initialUrl: `/day/${YESTERDAY}`, timelineEvents });
+	await press(/Started HRT patch/);
+	expect(screen).toHavePathname('/more/events/patch');
+});
+
+test('a period day logged after menopause shows the note about bleeding', async () => {
+	await renderApp({ initialUrl: `/day/${YESTERDAY}`, settings: { stage: 'post' } });
+	await press('Period on this day', 'switch');
+	expect(screen.getByText(/worth having a doctor check/)).toBeOnTheScreen();
+});

@@ -1,12 +1,12 @@
-import { INACTIVE_ENTITLEMENT, PLAN_IDS } from '@/constants/billing';
+import { INACTIVE_ENTITLEMENT, PLAN_IDS, PRODUCT_IDS } from '@/constants/billing';
 
 import { createAppStoreAdapter } from './billingAppStore';
 import { createPlayStoreAdapter } from './billingPlayStore';
 
 /**
  * @typedef {object} StorePurchase One purchase, in terms common to both stores.
- * @property {'active' | 'pending' | 'inactive' | 'unknown'} state An `unknown` purchase neither
- * grants access nor proves that there is no subscription.
+ * @property {'active' | 'pending' | 'suspended' | 'inactive' | 'unknown'} state An `unknown`
+ * purchase neither grants access nor proves that there is no subscription.
  * @property {'monthly' | 'annual' | 'trial'} [plan] Present when `state` is `active`.
  * @property {number} [expiresAt] Epoch milliseconds; present when `state` is `active`.
  * @property {string} [acknowledgementId] Present when the store may await an acknowledgement.
@@ -20,6 +20,9 @@ import { createPlayStoreAdapter } from './billingPlayStore';
  */
 
 const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createPlayStoreAdapter };
+
+/** A purchase in one of these states grants no access now, but Play can still charge for it. */
+const UNPAID_STATES = ['pending', 'suspended'];
 
 /** @returns {object | null} The entitlement of the active purchase that expires last. */
 function findActiveEntitlement(purchases) {
@@ -63,8 +66,10 @@ export function createBillingService({ nativeModule, platform, isOnline, package
 	}
 
 	// Offline, both stores can report no purchases, and the App Store can report a cancellation.
-	async function assertOnline() {
+	async function assertStoreReachable() {
 		if (!(await isOnline())) throw new Error('The store cannot be reached: the device is offline');
+		// On iOS, `isOnline` is true on Wi-Fi without internet access, where a product query fails.
+		await nativeModule.getProducts(Object.values(PRODUCT_IDS));
 	}
 
 	async function getEntitlement() {
@@ -74,7 +79,7 @@ export function createBillingService({ nativeModule, platform, isOnline, package
 		if (purchases.some(({ state }) => state === 'unknown')) {
 			throw new Error('The store returned an unverified, outdated or unknown purchase');
 		}
-		await assertOnline();
+		await assertStoreReachable();
 		return INACTIVE_ENTITLEMENT;
 	}
 
@@ -87,8 +92,11 @@ export function createBillingService({ nativeModule, platform, isOnline, package
 	async function purchase(planId) {
 		if (!PLAN_IDS.includes(planId)) throw new Error(`Unknown planId ${planId}`);
 		// Play would sell the second plan beside the first and charge for both.
-		const ownedEntitlement = findActiveEntitlement(await getPurchases());
+		const ownedPurchases = await getPurchases();
+		const ownedEntitlement = findActiveEntitlement(ownedPurchases);
 		if (ownedEntitlement) return completePurchase(ownedEntitlement);
+		const unpaidPurchase = ownedPurchases.find(({ state }) => UNPAID_STATES.includes(state));
+		if (unpaidPurchase) return { status: unpaidPurchase.state };
 
 		const { status, purchases } = await store.purchase(planId);
 		if (status === 'cancelled' || status === 'pending') return { status };
@@ -102,7 +110,7 @@ export function createBillingService({ nativeModule, platform, isOnline, package
 
 	async function restore() {
 		if ((await store.syncPurchases()) === 'cancelled') {
-			await assertOnline();
+			await assertStoreReachable();
 			return null;
 		}
 		const entitlement = await getEntitlement();

@@ -85,7 +85,7 @@ export function createPlayStoreAdapter(nativeModule, packageName) {
 		const planId = PLAN_IDS.find((id) => purchase.productIds.includes(PRODUCT_IDS[id]));
 		if (!planId || purchase.state === 'unspecified') return { state: 'unknown' };
 		if (purchase.state === 'pending') return { state: 'pending' };
-		if (purchase.isSuspended) return { state: 'inactive' };
+		if (purchase.isSuspended) return { state: 'suspended' };
 		const acknowledgementId = purchase.isAcknowledged ? undefined : purchase.purchaseToken;
 		return { state: 'active', ...estimateTerm(purchase, planId), acknowledgementId };
 	}

@@ -51,6 +51,12 @@ describe.each([
 		expect(await billing.getEntitlement()).toMatchObject({ active: true });
 	});
 
+	it('rejects an empty answer while the network does not reach the store', async () => {
+		const { billing, nativeModule } = createScriptedStore(store);
+		nativeModule.getProducts.mockRejectedValue(new Error('Network error'));
+		await expect(billing.getEntitlement()).rejects.toThrow('Network error');
+	});
+
 	it('opens no purchase sheet while a subscription is active', async () => {
 		const { billing, nativeModule } = createScriptedStore(store, { purchases: [monthlyPurchase] });
 		await billing.purchase('annual');

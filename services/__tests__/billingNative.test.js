@@ -5,7 +5,11 @@ import { createNativeBillingService } from '@/services/billingNative';
 
 jest.mock('expo-constants', () => ({ expoConfig: require('@/app.json').expo }));
 jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
-jest.mock('@/modules/store-billing', () => ({ addListener() {}, getPurchases: async () => [] }));
+jest.mock('@/modules/store-billing', () => ({
+	addListener() {},
+	getProducts: async () => [],
+	getPurchases: async () => [],
+}));
 
 describe('createNativeBillingService', () => {
 	it("uses this platform's store", () => {

@@ -43,6 +43,16 @@ describe('Play purchase', () => {
 		expect(nativeModule.purchase).toHaveBeenCalledWith(productId, 'annual', offerId);
 	});
 
+	it.each([
+		[{ state: 'pending' }, 'pending'],
+		[{ isSuspended: true }, 'suspended'],
+	])('sells no second plan beside a purchase with %j', async (fields, status) => {
+		const purchases = [createPlayPurchase('monthly', fields)];
+		const { billing, nativeModule } = createScriptedStore(PLAY_STORE, { purchases });
+		expect(await billing.purchase('annual')).toEqual({ status });
+		expect(nativeModule.purchase).not.toHaveBeenCalled();
+	});
+
 	it('queries again when Play answers that the item is already owned', async () => {
 		const { billing, nativeModule, state } = createScriptedStore(PLAY_STORE);
 		nativeModule.purchase.mockImplementation(async () => {

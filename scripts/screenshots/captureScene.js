@@ -1,3 +1,4 @@
+const { findSmallTargets } = require('./findSmallTargets');
 const { SIZES } = require('./variants');
 
 const NOW = new Date('2027-01-14T09:41:00Z');
@@ -17,12 +18,15 @@ function createActions(page) {
 	};
 }
 
-/** Saves one screenshot. @returns {Promise<string[]>} The console errors and failed steps. */
-async function captureScene({ browser, serverUrl, scene, sizeName, colorScheme, outputPath }) {
+/**
+ * Plays a scene once, and saves a screenshot to each of `outputPathsByScheme`.
+ *
+ * @returns {Promise<string[]>} The console errors, failed steps and small touch targets.
+ */
+async function captureScene({ browser, serverUrl, scene, sizeName, outputPathsByScheme }) {
 	const { viewport, insets, css } = SIZES[sizeName];
 	const context = await browser.newContext({
 		viewport,
-		colorScheme,
 		deviceScaleFactor: 2,
 		locale: 'en-GB',
 		timezoneId: 'Europe/London',
@@ -47,10 +51,15 @@ async function captureScene({ browser, serverUrl, scene, sizeName, colorScheme, 
 		await page.waitForTimeout(LAYOUT_DURATION_MS);
 		await scene.prepare?.(createActions(page));
 		await page.waitForTimeout(ANIMATION_DURATION_MS);
+		errors.push(...(await findSmallTargets(page)));
 	} catch (error) {
 		errors.push(error.message);
 	}
-	await page.screenshot({ path: outputPath });
+	for (const [colorScheme, outputPath] of Object.entries(outputPathsByScheme)) {
+		await page.emulateMedia({ colorScheme });
+		await page.waitForTimeout(LAYOUT_DURATION_MS);
+		await page.screenshot({ path: outputPath });
+	}
 	await context.close();
 	return errors;
 }

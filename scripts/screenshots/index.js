@@ -1,5 +1,6 @@
 // Captures the scenes in scenes/ from the browser preview. Options: docs/development.md.
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 
@@ -10,6 +11,7 @@ const { SIZES } = require('./variants');
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const CONCURRENCY = Math.min(4, os.availableParallelism());
 const COLOR_SCHEMES = ['light', 'dark'];
 
 function parseChoices(optionName, text, allowedValues) {
@@ -41,19 +43,30 @@ async function captureScreenshots() {
 	const colorSchemes = parseChoices('schemes', options.schemes, COLOR_SCHEMES);
 	const serverUrl = options.url ?? (await startDevServer());
 	const browser = await launchBrowser();
+	const jobs = scenes.flatMap((scene) => sizeNames.map((sizeName) => ({ scene, sizeName })));
 
-	for (const scene of scenes) {
-		for (const sizeName of sizeNames) {
-			for (const colorScheme of colorSchemes) {
-				const relativePath = `${sizeName}-${colorScheme}/${scene.name}.png`;
-				const outputPath = path.join(OUTPUT_DIRECTORY, relativePath);
-				const capture = { browser, serverUrl, scene, sizeName, colorScheme, outputPath };
-				const errors = await captureScene(capture);
-				console.log([`screenshots/${relativePath}`, ...errors].join('\n  ERROR '));
-				if (errors.length > 0) process.exitCode = 1;
-			}
+	async function runJobs() {
+		while (jobs.length > 0) {
+			const { scene, sizeName } = jobs.shift();
+			const outputPathsByScheme = Object.fromEntries(
+				colorSchemes.map((colorScheme) => [
+					colorScheme,
+					path.join(OUTPUT_DIRECTORY, `${sizeName}-${colorScheme}`, `${scene.name}.png`),
+				]),
+			);
+			const errors = await captureScene({
+				browser,
+				serverUrl,
+				scene,
+				sizeName,
+				outputPathsByScheme,
+			});
+			console.log([`${scene.name} (${sizeName})`, ...errors].join('\n  ERROR '));
+			if (errors.length > 0) process.exitCode = 1;
 		}
 	}
+
+	await Promise.all(Array.from({ length: CONCURRENCY }, runJobs));
 	await browser.close();
 }
 

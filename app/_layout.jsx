@@ -5,16 +5,12 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import JournalProviders from '@/components/layout/JournalProviders';
 import NavigationTheme from '@/components/layout/NavigationTheme';
 import OverlayHost from '@/components/layout/OverlayHost';
 import RootNavigator from '@/components/layout/RootNavigator';
-import UpdateRequiredScreen from '@/components/layout/UpdateRequiredScreen';
 import AppLockGate from '@/components/lock/AppLockGate';
-import { AppLockProvider } from '@/context/AppLockProvider';
-import { DateProvider } from '@/context/DateProvider';
-import { OverlayProvider } from '@/context/OverlayProvider';
-import { QueryProvider } from '@/context/QueryProvider';
-import { RepositoriesProvider } from '@/context/RepositoriesProvider';
+import { ColorSchemeProvider } from '@/context/ColorSchemeProvider';
 import { useAppFonts } from '@/hooks/useAppFonts';
 
 export { default as ErrorBoundary } from '@/components/layout/ErrorScreen';
@@ -32,23 +28,17 @@ export default function RootLayout() {
 	return (
 		<GestureHandlerRootView>
 			<KeyboardProvider>
-				<NavigationTheme>
-					<RepositoriesProvider newerVersionFallback={<UpdateRequiredScreen />}>
-						<DateProvider>
-							<QueryProvider>
-								<AppLockProvider>
-									<AppLockGate>
-										<OverlayProvider>
-											<OverlayHost>
-												<RootNavigator />
-											</OverlayHost>
-										</OverlayProvider>
-									</AppLockGate>
-								</AppLockProvider>
-							</QueryProvider>
-						</DateProvider>
-					</RepositoriesProvider>
-				</NavigationTheme>
+				<ColorSchemeProvider>
+					<NavigationTheme>
+						<JournalProviders>
+							<AppLockGate>
+								<OverlayHost>
+									<RootNavigator />
+								</OverlayHost>
+							</AppLockGate>
+						</JournalProviders>
+					</NavigationTheme>
+				</ColorSchemeProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	);

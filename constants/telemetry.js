@@ -24,7 +24,7 @@ const ROUTE_PATTERNS = [
 	'/privacy',
 ];
 
-const PURCHASE_RESULTS = ['purchased', 'cancelled', 'pending', 'failed'];
+const PURCHASE_RESULTS = ['purchased', 'cancelled', 'pending', 'suspended', 'failed'];
 
 /** Every name that can reach `Telemetry.log`. An event has no other data. */
 export const EVENT_NAMES = [

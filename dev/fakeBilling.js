@@ -7,8 +7,8 @@ import {
 } from '@/constants/billing';
 import { MILLISECONDS_PER_DAY } from '@/lib/dates';
 
-const SUBSCRIPTION_STATES = ['none', 'active', 'trial', 'expired', 'restorable'];
-const RESPONSES = ['normal', 'refuse', 'slow', 'offline', 'cancel', 'pending'];
+export const SUBSCRIPTION_STATES = ['none', 'active', 'trial', 'expired', 'restorable'];
+export const RESPONSES = ['normal', 'refuse', 'slow', 'offline', 'cancel', 'pending', 'suspended'];
 const PRICES = { monthly: 4.99, annual: 39.99 };
 
 function assertOneOf(name, value, allowedValues) {
@@ -35,7 +35,7 @@ function createSubscription(state, { plan, expiresAt } = {}) {
  * @param {object} [options]
  * @param {'none' | 'active' | 'trial' | 'expired' | 'restorable'} [options.subscription] Only
  * `restore()` reveals a `restorable` subscription.
- * @param {'normal' | 'refuse' | 'slow' | 'offline' | 'cancel' | 'pending'} [options.response]
+ * @param {'normal' | 'refuse' | 'slow' | 'offline' | 'cancel' | 'pending' | 'suspended'} [options.response]
  * `refuse` rejects `purchase()` and `restore()`, and `cancel` dismisses their sheets. `offline`
  * rejects every call. `slow` leaves every call unsettled until `releaseSlowCalls()`.
  * @param {'monthly' | 'annual' | 'trial'} [options.plan] Defaults to `annual`.
@@ -92,7 +92,7 @@ export function createFakeBilling({
 			await waitForStore();
 			if (response === 'refuse') throw new Error('The fake store refused the purchase');
 			if (response === 'cancel') return { status: 'cancelled' };
-			if (response === 'pending') return { status: 'pending' };
+			if (response === 'pending' || response === 'suspended') return { status: response };
 
 			revealRestorableSubscription();
 			if (!readEntitlement().active) {

@@ -3,6 +3,7 @@ import { getLocalDate, MILLISECONDS_PER_DAY } from '@/lib/dates';
 
 import { createSampleJournal, SAMPLE_JOURNALS } from './createSampleJournal';
 import { AUTHENTICATION_RESPONSES } from './fakeAppLock';
+import { RESPONSES, SUBSCRIPTION_STATES } from './fakeBilling';
 import { seedJournal } from './seedJournal';
 
 const getToday = ({ device }) => getLocalDate(new Date(), device.getTimeZone());
@@ -73,14 +74,14 @@ export const SWITCHES = {
 		apply: ({ storage }, value) => storage.setDiskFull(value === 'full'),
 	},
 	subscription: {
-		values: ['none', 'active', 'trial', 'expired', 'restorable'],
+		values: SUBSCRIPTION_STATES,
 		apply({ billing }, value) {
 			billing.setSubscription(value);
 			billing.emitChange();
 		},
 	},
 	store: {
-		values: ['normal', 'refuse', 'slow', 'offline', 'cancel', 'pending'],
+		values: RESPONSES,
 		apply: ({ billing }, value) => billing.setResponse(value),
 	},
 	notifications: {

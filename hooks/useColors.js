@@ -1,11 +1,5 @@
-import { useColorScheme } from 'nativewind';
-
 import { COLOR_SCHEMES } from '@/constants/colors';
-
-/** @returns {'light' | 'dark'} */
-export function useColorSchemeName() {
-	return useColorScheme().colorScheme;
-}
+import { useColorSchemeName } from '@/context/ColorSchemeProvider';
 
 /** The current colors, for whatever cannot take a class: icons, charts, navigators. */
 export function useColors() {

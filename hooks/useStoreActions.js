@@ -7,6 +7,7 @@ import { useEntitlementActions } from './useEntitlement';
 import { useLogEvent } from './useTelemetry';
 import { useToast } from './useToast';
 
+const INCOMPLETE_STATUSES = ['cancelled', 'pending', 'suspended'];
 const MESSAGES = {
 	purchaseFailed: 'The store didn’t confirm your purchase. Check your connection and try again.',
 	restoreFailed: 'We couldn’t restore your subscription. Check your connection and try again.',
@@ -23,7 +24,7 @@ function usePurchaseMutation() {
 	return useMutation({
 		async mutationFn(planId) {
 			const { status, entitlement } = await billing.purchase(planId);
-			if (status === 'cancelled' || status === 'pending') return status;
+			if (INCOMPLETE_STATUSES.includes(status)) return status;
 			receiveEntitlement(activeEntitlementSchema.parse(entitlement));
 			return 'purchased';
 		},
@@ -69,5 +70,6 @@ export function useStoreActions() {
 		isPurchasing: purchaseMutation.isPending,
 		isRestoring: restoreMutation.isPending,
 		isAwaitingApproval: purchaseMutation.data === 'pending',
+		isSuspended: purchaseMutation.data === 'suspended',
 	};
 }

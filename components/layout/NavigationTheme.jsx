@@ -3,7 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 
-import { useColors, useColorSchemeName } from '@/hooks/useColors';
+import { useColorSchemeName } from '@/context/ColorSchemeProvider';
+import { useColors } from '@/hooks/useColors';
 
 /** Gives the navigators, the status bar and the native root view the app's colors. */
 export default function NavigationTheme({ children }) {

@@ -12,7 +12,8 @@ import {
 } from 'react-native-reanimated';
 
 import { INHALE_DURATION_MS } from '@/constants/relax';
-import { useColors, useColorSchemeName } from '@/hooks/useColors';
+import { useColorSchemeName } from '@/context/ColorSchemeProvider';
+import { useColors } from '@/hooks/useColors';
 import { getCircleStyle } from '@/lib/breathing';
 
 const RING_WIDTH = 3.5;

@@ -129,6 +129,14 @@ describe('a purchase', () => {
 		expect(screen.getByText('Your purchase is awaiting approval')).toBeOnTheScreen();
 	});
 
+	test('beside a suspended subscription leads to the store', async () => {
+		await renderPaywall({ response: 'suspended' });
+
+		await press(TRIAL_LABEL);
+
+		expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
+	});
+
 	test('fails at the timeout', async () => {
 		await startSlowPurchase();
 

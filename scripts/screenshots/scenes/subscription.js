@@ -23,6 +23,7 @@ module.exports = [
 	createNewUserScene('paywall-no-trial', '&trial=used'),
 	createNewUserScene('paywall-offers-failed', '&store=offline'),
 	createNewUserScene('paywall-refused', '&store=refuse', TRIAL_LABEL),
+	createNewUserScene('paywall-suspended', '&store=suspended', TRIAL_LABEL),
 	createNewUserScene('paywall-pending', '&store=pending', TRIAL_LABEL),
 	createNewUserScene('paywall-nothing-to-restore', '', 'Restore'),
 	{ name: 'paywall-expired', url: LAPSED_URL },

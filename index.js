@@ -5,6 +5,7 @@ import { createNativeBillingService } from '@/services/billingNative';
 import { device } from '@/services/device';
 import { haptics } from '@/services/haptics';
 import { reminder } from '@/services/reminder';
+import { screenReader } from '@/services/screenReader';
 import { createStorage } from '@/services/storage';
 import { telemetry } from '@/services/telemetry';
 import TimePicker from '@/services/TimePicker';
@@ -18,6 +19,7 @@ const services = {
 	device,
 	haptics,
 	reminder,
+	screenReader,
 	storage: createStorage(),
 	telemetry,
 	TimePicker,

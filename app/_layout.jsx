@@ -5,11 +5,10 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import AppContent from '@/components/layout/AppContent';
 import JournalProviders from '@/components/layout/JournalProviders';
 import NavigationTheme from '@/components/layout/NavigationTheme';
-import OverlayHost from '@/components/layout/OverlayHost';
-import RootNavigator from '@/components/layout/RootNavigator';
-import AppLockGate from '@/components/lock/AppLockGate';
+import UpdateRequiredScreen from '@/components/layout/UpdateRequiredScreen';
 import { ColorSchemeProvider } from '@/context/ColorSchemeProvider';
 import { useAppFonts } from '@/hooks/useAppFonts';
 
@@ -24,18 +23,13 @@ export default function RootLayout() {
 		if (areFontsReady) SplashScreen.hide();
 	}, [areFontsReady]);
 
-	if (!areFontsReady) return null;
 	return (
 		<GestureHandlerRootView>
 			<KeyboardProvider>
 				<ColorSchemeProvider>
 					<NavigationTheme>
-						<JournalProviders>
-							<AppLockGate>
-								<OverlayHost>
-									<RootNavigator />
-								</OverlayHost>
-							</AppLockGate>
+						<JournalProviders newerVersionFallback={areFontsReady && <UpdateRequiredScreen />}>
+							<AppContent areFontsReady={areFontsReady} />
 						</JournalProviders>
 					</NavigationTheme>
 				</ColorSchemeProvider>

@@ -6,6 +6,7 @@ import { decodeRecord } from '@/repositories/decodeRecord';
 import { entitlementCacheSchema } from '@/schemas/entitlementCache';
 import { device } from '@/services/device';
 import { haptics } from '@/services/haptics';
+import { screenReader } from '@/services/screenReader';
 import TimePicker from '@/services/TimePicker';
 import { tone } from '@/services/tone';
 
@@ -31,7 +32,7 @@ export function createDevServices() {
 		haptics,
 		storage,
 		tone,
-		// The phone's picker draws nothing in a browser.
-		...(Platform.OS !== 'web' && { TimePicker }),
+		// A browser has neither of these, so it keeps their fakes.
+		...(Platform.OS !== 'web' && { screenReader, TimePicker }),
 	};
 }

@@ -3,6 +3,7 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeReminder } from './fakeReminder';
+import { createFakeScreenReader } from './fakeScreenReader';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeTelemetry } from './fakeTelemetry';
 import FakeTimePicker from './FakeTimePicker';
@@ -16,6 +17,7 @@ export function createFakeServices(billingOptions) {
 		device: createFakeDevice(),
 		haptics: createFakeHaptics(),
 		reminder: createFakeReminder(),
+		screenReader: createFakeScreenReader(),
 		storage: createFakeStorage(),
 		telemetry: createFakeTelemetry(),
 		TimePicker: FakeTimePicker,

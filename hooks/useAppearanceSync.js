@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 
 import { useSetting } from './useSetting';
 
-/** Applies the `appearance` setting, first while the splash screen still covers the app. */
+/** Applies the `appearance` setting. */
 export function useAppearanceSync() {
 	const [appearance] = useSetting('appearance');
 	useLayoutEffect(() => colorScheme.set(appearance), [appearance]);

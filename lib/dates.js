@@ -11,6 +11,17 @@ function convertTimestampToDate(timestamp) {
 	return new Date(timestamp).toISOString().slice(0, 10);
 }
 
+/** The zone is explicit because Hermes can keep the old one as its default until the app restarts. */
+function createFormatter(timeZone) {
+	const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+	try {
+		return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+	} catch {
+		// Hermes rejects some names that phones report, such as US/Pacific, but has them as its default.
+		return new Intl.DateTimeFormat('en-US', options);
+	}
+}
+
 /**
  * @param {unknown} value
  * @returns {boolean} Whether `value` is an existing calendar date in the years 1000–2999.
@@ -27,11 +38,8 @@ export function isValidDate(value) {
  * @returns {string} The date that a wall calendar in `timeZone` shows at `instant`.
  */
 export function getLocalDate(instant, timeZone) {
-	// Hermes keeps the old zone in `Date` until the app restarts, so the zone is always explicit.
-	if (!formattersByTimeZone.has(timeZone)) {
-		const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-		formattersByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
-	}
+	if (!formattersByTimeZone.has(timeZone))
+		formattersByTimeZone.set(timeZone, createFormatter(timeZone));
 	const [month, day, year] = formattersByTimeZone.get(timeZone).format(instant).split('/');
 	return `${year}-${month}-${day}`;
 }

@@ -9,6 +9,9 @@ import { cn } from '@/lib/classNames';
 
 import { PeriodMark, ScoreDot } from './DayMarks';
 
+/** Two digits must fit one of seven columns. */
+const MAX_DAY_FONT_SCALE = 1.6;
+
 const cellVariants = cva('min-h-[46px] items-center justify-center rounded-[14px] border-[1.5px]', {
 	variants: {
 		fill: {
@@ -56,7 +59,7 @@ export default function DayCell({ date: dateData, marking = {}, onPress }) {
 					weight={isToday || isSelected ? 'semibold' : 'regular'}
 					tone={isSelected ? 'onPrimary' : 'default'}
 					numberOfLines={1}
-					adjustsFontSizeToFit
+					maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
 					className="self-stretch text-center"
 				>
 					{dateData.day}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AdjustableView } from '@/components/ui/adjustable-view';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
 import { useDateFormatter } from '@/context/DateProvider';
 import { getDateX, listAxisLabels, listEventLabels, PLOT_INSET } from '@/lib/chartLayout';
@@ -18,8 +19,6 @@ const AXIS_LABEL_WIDTH = 50;
 const EVENT_LABEL_WIDTH = 48;
 /** Leaves room for the last label, which moves left to stay inside the card. */
 const LABEL_SPACING_FACTOR = 1.2;
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function ScoreAxis({ textScale }) {
 	const marginVertical = PLOT_INSET - (CAPTION_LINE_HEIGHT * textScale) / 2;
@@ -66,19 +65,14 @@ export default function TrendChart({ trend, seriesList, events, hint, selectedIn
 		if (layout.width > 0) setPlotSize({ width: layout.width, height: layout.height });
 	}
 
-	function handleAccessibilityAction({ nativeEvent: { actionName } }) {
-		if (actionName === 'increment') onSelect(Math.min(selectedIndex + 1, intervalCount - 1));
-		if (actionName === 'decrement') onSelect(Math.max(selectedIndex - 1, 0));
-	}
+	const selectAdjacentInterval = (step) =>
+		onSelect(Math.min(Math.max(selectedIndex + step, 0), intervalCount - 1));
 
 	return (
-		<View
-			accessible
-			accessibilityRole="adjustable"
+		<AdjustableView
 			aria-label={[describeTrend(trend, seriesList), hint].filter(Boolean).join(' ')}
 			aria-valuetext={`${intervalTitle}: ${describeIntervalValues(seriesList, selectedIndex)}`}
-			accessibilityActions={ACCESSIBILITY_ACTIONS}
-			onAccessibilityAction={handleAccessibilityAction}
+			onAdjust={selectAdjacentInterval}
 			className="flex-row"
 			style={{ paddingLeft: SCORE_AXIS_WIDTH * textScale }}
 		>
@@ -114,6 +108,6 @@ export default function TrendChart({ trend, seriesList, events, hint, selectedIn
 					/>
 				)}
 			</ScrubArea>
-		</View>
+		</AdjustableView>
 	);
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { AdjustableView } from '@/components/ui/adjustable-view';
 import { MAX_SCORE, MIN_SCORE } from '@/constants/limits';
 
 import ScoreTrack, { TRACK_INSET } from './ScoreTrack';
@@ -13,7 +13,6 @@ const TOUCH_SLOP = 8;
 /** A slow press is still a tap. */
 const MAX_TAP_DURATION_MS = 3000;
 const SPRING_CONFIG = { duration: 160, dampingRatio: 1 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function clampScore(score) {
 	'worklet';
@@ -85,30 +84,27 @@ export default function ScoreSlider({
 			if (isSuccessful) scheduleOnRN(onCommit, convertOffsetToScore(event.x, trackWidth));
 		});
 
-	function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+	function adjustScore(step) {
 		if (isDisabled) return;
-		if (actionName === 'increment') onCommit(score === null ? MIN_SCORE : clampScore(score + 1));
-		if (actionName === 'decrement' && score !== null) onCommit(clampScore(score - 1));
+		if (score !== null) onCommit(clampScore(score + step));
+		else if (step > 0) onCommit(MIN_SCORE);
 	}
 
 	return (
 		<GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
-			<View
-				accessible
-				accessibilityRole="adjustable"
+			<AdjustableView
 				aria-label={label}
 				aria-disabled={isDisabled}
 				aria-valuemin={MIN_SCORE}
 				aria-valuemax={MAX_SCORE}
 				aria-valuenow={score ?? undefined}
 				aria-valuetext={valueText}
-				accessibilityActions={ACCESSIBILITY_ACTIONS}
-				onAccessibilityAction={handleAccessibilityAction}
+				onAdjust={adjustScore}
 				onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
 				collapsable={false}
 			>
 				<ScoreTrack score={score} previousScore={previousScore} position={position} />
-			</View>
+			</AdjustableView>
 		</GestureDetector>
 	);
 }

@@ -4,12 +4,10 @@ import { OverlayProvider } from '@/context/OverlayProvider';
 import { QueryProvider } from '@/context/QueryProvider';
 import { RepositoriesProvider } from '@/context/RepositoriesProvider';
 
-import UpdateRequiredScreen from './UpdateRequiredScreen';
-
 /** Opens the journal, and provides everything that the screens share. */
-export default function JournalProviders({ children }) {
+export default function JournalProviders({ newerVersionFallback, children }) {
 	return (
-		<RepositoriesProvider newerVersionFallback={<UpdateRequiredScreen />}>
+		<RepositoriesProvider newerVersionFallback={newerVersionFallback}>
 			<DateProvider>
 				<QueryProvider>
 					<AppLockProvider>

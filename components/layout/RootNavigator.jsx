@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 
 import { useAccessState } from '@/hooks/useAccessState';
-import { useAppearanceSync } from '@/hooks/useAppearanceSync';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
 import { useReminderSync } from '@/hooks/useReminderSync';
 import { useScreenTelemetry } from '@/hooks/useTelemetry';
@@ -9,7 +8,6 @@ import { useScreenTelemetry } from '@/hooks/useTelemetry';
 /** The app's only route guards. Every route that shows entries lives in `app/(journal)`. */
 export default function RootNavigator() {
 	const accessState = useAccessState();
-	useAppearanceSync();
 	useEntitlementSync();
 	useReminderSync();
 	useScreenTelemetry();

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -6,6 +6,9 @@ import { useServices } from '@/context/ServicesProvider';
 
 /** Five labels share the width, so they cannot grow as far as other text. */
 const MAX_LABEL_FONT_SCALE = 1.15;
+
+/** iOS has no trait for a tab list or a tab; it announces the children of a tab bar as tabs. */
+const ROW_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' });
 
 /** The `tabBar` of the tab navigator. Each screen's options give its `title` and `icon`. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
@@ -20,7 +23,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
 	return (
 		<View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
-			<View role="tablist" className="w-full max-w-content flex-row self-center">
+			<View
+				accessibilityRole={ROW_ROLE}
+				collapsable={false}
+				className="w-full max-w-content flex-row self-center"
+			>
 				{state.routes.map((route, index) => {
 					const { title, icon } = descriptors[route.key].options;
 					const isSelected = index === state.index;

@@ -14,13 +14,7 @@ export default function ReminderPreview({ timeLabel }) {
 			aria-label={`Your reminder will say: ${REMINDER_TEXT}`}
 			className="gap-3"
 		>
-			<Text
-				variant="hero"
-				tone="primary"
-				numberOfLines={1}
-				adjustsFontSizeToFit
-				className="text-center"
-			>
+			<Text variant="hero" tone="primary" maxFontSizeMultiplier={1} className="text-center">
 				{timeLabel}
 			</Text>
 			<Card className="flex-row items-center gap-3 p-3">

@@ -14,7 +14,7 @@ export default function SubscriptionCheck() {
 				<Text role="heading" variant="heading" className="mt-4 text-center">
 					One moment
 				</Text>
-				<View>
+				<View className="w-full">
 					<LoadingState message="Checking your subscription" />
 				</View>
 			</View>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayRegistration } from '@/context/OverlayProvider';
 
 import { Button } from './button';
+import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 
 // The root is an empty view, which must not add a gap to its parent's layout.
@@ -58,7 +59,7 @@ export function AlertDialog({
 				<DialogFrame>
 					<AlertDialogPrimitive.Content className="w-full max-w-[420px] gap-3 rounded-[28px] bg-card p-5">
 						<AlertDialogPrimitive.Title asChild>
-							<Text variant="heading">{title}</Text>
+							<OverlayTitle>{title}</OverlayTitle>
 						</AlertDialogPrimitive.Title>
 						<AlertDialogPrimitive.Description asChild>
 							<Text variant="secondary" tone="muted">

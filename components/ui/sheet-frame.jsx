@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
 	FadeIn,
 	FadeOut,
-	SlideInDown,
+	FadeInDown,
 	useAnimatedStyle,
 	useSharedValue,
 	withSpring,
@@ -16,8 +16,8 @@ import { useOverlayRegistration } from '@/context/OverlayProvider';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { IconButton } from './button';
+import { OverlayTitle } from './overlay-title';
 import { ScrollBody } from './scroll-body';
-import { Text } from './text';
 
 const DISMISS_DISTANCE = 100;
 const TOP_MARGIN = 12;
@@ -49,7 +49,8 @@ export function SheetFrame({ title, footer, onDismiss, children }) {
 		>
 			<Pressable aria-hidden onPress={onDismiss} className="absolute inset-0 bg-black/50" />
 			<Animated.View
-				entering={SlideInDown.duration(260)}
+				// A short travel: the keyboard handler measures a focused field only once, even mid-entry.
+				entering={FadeInDown.duration(200)}
 				style={[FILL_STYLE, { marginTop: insets.top + TOP_MARGIN }]}
 			>
 				<Animated.View style={[FILL_STYLE, dragStyle]}>
@@ -64,9 +65,7 @@ export function SheetFrame({ title, footer, onDismiss, children }) {
 							<View collapsable={false} className="px-4 pb-1 pt-2">
 								<View className="h-1 w-9 self-center rounded-full bg-border" />
 								<View className="mt-1 flex-row items-center gap-3">
-									<Text role="heading" variant="heading" className="flex-1 pl-1">
-										{title}
-									</Text>
+									<OverlayTitle className="flex-1 pl-1">{title}</OverlayTitle>
 									<IconButton label="Close" icon={X} onPress={onDismiss} />
 								</View>
 							</View>

@@ -34,6 +34,10 @@ test.each([
 	expect(getLocalDate(new Date(instant), timeZone)).toBe(expectedDate);
 });
 
+test('getLocalDate uses the default zone for a name that the engine rejects', () => {
+	expect(getLocalDate(new Date(2027, 0, 14, 0, 5), 'Unknown/Zone')).toBe('2027-01-14');
+});
+
 test('countDaysBetween inverts addDays', () => {
 	assertProperty(
 		fc.property(dateArbitrary, fc.integer({ min: -6000, max: 6000 }), (date, dayCount) => {

@@ -55,6 +55,19 @@ describe.each(listRoutePatterns('app'))('%s', (pattern) => {
 	});
 });
 
+test.each([
+	['/more/symptoms', 'Add a symptom', 'Add a symptom'],
+	[`/day/${YESTERDAY}`, 'Clear day', 'Clear this day?'],
+])(
+	'on %s, "%s" moves the screen reader to the new title',
+	async (initialUrl, buttonName, title) => {
+		const { screenReader } = await renderApp({ ...JOURNAL, initialUrl });
+		await press(buttonName);
+		await advanceTime(1000);
+		expect(screenReader.focusedViews.map((view) => view.props.children)).toEqual([title]);
+	},
+);
+
 test('an open dialog is all that a screen reader can reach', async () => {
 	await openRoute('/day/[date]');
 	await press('Clear day');

@@ -79,6 +79,7 @@ test.each([
 	[10, 'increment', 10],
 	[0, 'decrement', 0],
 	[5, 'decrement', 4],
+	[8, 'activate', 8],
 ])('from %p, %s stores %p', async (score, actionName, expectedScore) => {
 	const services = await renderWithScore(score);
 	await adjustSlider('Hot flashes', actionName);

@@ -10,7 +10,7 @@ export function createMemoryStorage() {
 	};
 }
 
-/** Adds write faults to `backingStorage`. A failed write throws and changes nothing, as in MMKV. */
+/** Adds write faults to `backingStorage`. As in MMKV, a failed write changes nothing. */
 export function createFakeStorage(backingStorage = createMemoryStorage()) {
 	let isDiskFull = false;
 	let remainingWriteCount = Infinity;
@@ -29,8 +29,9 @@ export function createFakeStorage(backingStorage = createMemoryStorage()) {
 			backingStorage.set(key, value);
 		},
 		remove(key) {
+			if (isDiskFull) return false;
 			consumeWrite();
-			backingStorage.remove(key);
+			return backingStorage.remove(key);
 		},
 		clearAll() {
 			consumeWrite();

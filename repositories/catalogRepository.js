@@ -1,6 +1,6 @@
 import { BUILT_IN_FACTORS, BUILT_IN_SYMPTOMS } from '@/constants/catalogs';
 import { STORAGE_KEYS } from '@/constants/storage';
-import { applyFactor, applyScores, hasFactor, hasScore } from '@/lib/dayEntries';
+import { applyFactor, applyScores } from '@/lib/dayEntries';
 import { catalogItemSchema, createCatalogFormSchema } from '@/schemas/catalogItem';
 
 import { decodeList } from './decodeRecord';
@@ -9,13 +9,15 @@ const CATALOGS = {
 	symptoms: {
 		builtInItems: BUILT_IN_SYMPTOMS,
 		isActiveByDefault: false,
-		isReferenced: hasScore,
+		recoveredName: 'Recovered symptom',
+		listReferencedIds: (dayEntry) => Object.keys(dayEntry.scores),
 		removeReference: (dayEntry, id) => applyScores(dayEntry, { [id]: null }),
 	},
 	factors: {
 		builtInItems: BUILT_IN_FACTORS,
 		isActiveByDefault: true,
-		isReferenced: hasFactor,
+		recoveredName: 'Recovered trigger or habit',
+		listReferencedIds: (dayEntry) => dayEntry.factorIds ?? [],
 		removeReference: (dayEntry, id) => applyFactor(dayEntry, id, false),
 	},
 };
@@ -28,21 +30,44 @@ const assignSortOrder = (items) => items.map((item, sortOrder) => ({ ...item, so
  * @param {'symptoms' | 'factors'} catalogName
  */
 export function createCatalogRepository(catalogName, { store, dayEntries, createId }) {
-	const { builtInItems, isActiveByDefault, isReferenced, removeReference } = CATALOGS[catalogName];
+	const { builtInItems, isActiveByDefault, recoveredName, listReferencedIds, removeReference } =
+		CATALOGS[catalogName];
 	const key = STORAGE_KEYS[catalogName];
 
-	function appendMissingBuiltIns(items) {
+	/**
+	 * Completes a new or damaged list with the built-in items, and with an item for every other id
+	 * that the entries use, so that no score is left without a row. Linear in the history.
+	 */
+	function appendMissingItems(items) {
 		const createdAt = new Date().toISOString();
-		const missingItems = builtInItems
-			.filter(({ id }) => !items.some((item) => item.id === id))
-			.map((item) => ({ ...item, builtIn: true, active: isActiveByDefault, createdAt }));
-		return assignSortOrder([...items, ...missingItems]);
+		const isMissing = (id) => !items.some((item) => item.id === id);
+		const usedIds = new Set(dayEntries.getAll().flatMap(listReferencedIds));
+		const missingBuiltIns = builtInItems
+			.filter(({ id }) => isMissing(id))
+			.map((item) => ({
+				...item,
+				builtIn: true,
+				active: isActiveByDefault || usedIds.has(item.id),
+			}));
+		const recoveredItems = [...usedIds]
+			.filter((id) => isMissing(id) && !builtInItems.some((item) => item.id === id))
+			.map((id, index) => ({
+				id,
+				name: `${recoveredName} ${index + 1}`,
+				builtIn: false,
+				active: true,
+			}));
+		const addedItems = [...missingBuiltIns, ...recoveredItems].map((item) => ({
+			...item,
+			createdAt,
+		}));
+		return assignSortOrder([...items, ...addedItems]);
 	}
 
 	function decodeCatalog(rawText) {
 		const { value, isIntact } = decodeList(rawText, catalogItemSchema);
 		const items = (value ?? []).sort((first, second) => first.sortOrder - second.sortOrder);
-		return { value: appendMissingBuiltIns(items), isIntact };
+		return { value: isIntact ? items : appendMissingItems(items), isIntact };
 	}
 
 	const getAll = () => store.read(key, decodeCatalog);
@@ -50,7 +75,9 @@ export function createCatalogRepository(catalogName, { store, dayEntries, create
 	const updateItem = (id, fields) =>
 		saveAll(getAll().map((item) => (item.id === id ? { ...item, ...fields } : item)));
 	const findReferences = (id) =>
-		dayEntries.findEntries(JSON.stringify(id), (dayEntry) => isReferenced(dayEntry, id));
+		dayEntries.findEntries(JSON.stringify(id), (dayEntry) =>
+			listReferencedIds(dayEntry).includes(id),
+		);
 
 	function assertCustomItem(id) {
 		if (!getAll().some((item) => item.id === id && !item.builtIn)) {
@@ -72,7 +99,7 @@ export function createCatalogRepository(catalogName, { store, dayEntries, create
 		countReferences: (id) => findReferences(id).length,
 
 		seedBuiltIns() {
-			if (getAll() === null) saveAll(appendMissingBuiltIns([]));
+			if (getAll() === null) saveAll(appendMissingItems([]));
 		},
 
 		/** @returns {string} The id of the new item, which is active and last. */
@@ -91,12 +118,14 @@ export function createCatalogRepository(catalogName, { store, dayEntries, create
 
 		setActive: (id, active) => updateItem(id, { active }),
 
-		/** Exchanges the positions of two items. */
-		swap(firstId, secondId) {
+		/** Moves item `id` to the position of item `targetId`. */
+		moveItem(id, targetId) {
 			const items = [...getAll()];
-			const firstIndex = items.findIndex((item) => item.id === firstId);
-			const secondIndex = items.findIndex((item) => item.id === secondId);
-			[items[firstIndex], items[secondIndex]] = [items[secondIndex], items[firstIndex]];
+			const [index, targetIndex] = [id, targetId].map((itemId) =>
+				items.findIndex((item) => item.id === itemId),
+			);
+			const [movedItem] = items.splice(index, 1);
+			items.splice(targetIndex, 0, movedItem);
 			saveAll(items);
 		},
 

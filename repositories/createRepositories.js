@@ -36,6 +36,7 @@ export function createRepositories({ storage, getToday, createId }) {
 	const store = createRecordStore(storage);
 	const dayEntries = createDayEntryRepository({ store, getToday });
 	const relaxSessions = createRelaxSessionRepository({ store, createId });
+	const settings = createSettingsRepository({ store, dayEntries });
 	const catalogs = {
 		symptoms: createCatalogRepository('symptoms', { store, dayEntries, createId }),
 		factors: createCatalogRepository('factors', { store, dayEntries, createId }),
@@ -53,6 +54,7 @@ export function createRepositories({ storage, getToday, createId }) {
 		) {
 			store.scrubFile();
 		}
+		settings.restoreIfLost();
 		catalogs.symptoms.seedBuiltIns();
 		catalogs.factors.seedBuiltIns();
 		if (storedVersion === null) store.write([STORAGE_KEYS.schemaVersion, SCHEMA_VERSION]);
@@ -67,7 +69,7 @@ export function createRepositories({ storage, getToday, createId }) {
 		...catalogs,
 		dayEntries,
 		relaxSessions,
-		settings: createSettingsRepository({ store, dayEntries }),
+		settings,
 		entitlementCache: createEntitlementCacheRepository({ store }),
 		timelineEvents: createListRepository({
 			store,

@@ -12,7 +12,7 @@ export function createDateIndex(loadDates) {
 		},
 
 		add(date) {
-			if (dates && !dates.includes(date)) dates = [...dates, date].sort();
+			if (dates) dates = [...dates, date].sort();
 		},
 
 		remove(date) {

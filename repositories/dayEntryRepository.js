@@ -53,6 +53,10 @@ export function createDayEntryRepository({ store, getToday }) {
 		return store.read(getKey(date), (rawText) => decodeDayEntry(rawText, date));
 	}
 
+	function isUnreadable(date) {
+		return get(date) === null && store.faults.isUnreadable(getKey(date));
+	}
+
 	function getEntries(dates) {
 		return dates.map(get).filter((dayEntry) => dayEntry !== null);
 	}
@@ -71,7 +75,12 @@ export function createDayEntryRepository({ store, getToday }) {
 		const changes = validEntries.map((dayEntry) => {
 			const previousEntry = get(dayEntry.date);
 			const isEmpty = isDayEntryEmpty(dayEntry);
-			updateIndex(dateIndex, dayEntry.date, previousEntry !== null, !isEmpty);
+			updateIndex(
+				dateIndex,
+				dayEntry.date,
+				previousEntry !== null || isUnreadable(dayEntry.date),
+				!isEmpty,
+			);
 			updateIndex(periodIndex, dayEntry.date, previousEntry?.period, dayEntry.period);
 			rangeCache.invalidate(dayEntry.date);
 			return [getKey(dayEntry.date), isEmpty ? null : dayEntry];
@@ -92,7 +101,7 @@ export function createDayEntryRepository({ store, getToday }) {
 		get,
 		/** @returns {object[]} The entries from `startDate` to `endDate`, both inclusive. */
 		getRange: rangeCache.get,
-		isUnreadable: (date) => get(date) === null && store.faults.isUnreadable(getKey(date)),
+		isUnreadable,
 
 		// The next four are linear in the history on first use, and cheap afterwards.
 		getDates: dateIndex.get,

@@ -14,6 +14,14 @@ export function decodeRecord(rawText, schema) {
 	return { value: success ? data : null, isIntact: success };
 }
 
+/** @returns {object} The fields of a stored object that match their part of `objectSchema`. */
+export function decodeValidFields(rawText, objectSchema) {
+	const isValidField = ([name, value]) =>
+		Object.keys(objectSchema.shape).includes(name) &&
+		objectSchema.shape[name].safeParse(value).success;
+	return Object.fromEntries(Object.entries(parseJson(rawText) ?? {}).filter(isValidField));
+}
+
 /** Decodes an array and keeps the items that match `itemSchema`. */
 export function decodeList(rawText, itemSchema) {
 	const items = parseJson(rawText);

@@ -19,7 +19,7 @@ export function createEntitlementCacheRepository({ store }) {
 			const entitlementCache = entitlementCacheSchema.parse({ ...entitlement, checkedAt });
 			// Reading first lets the record store quarantine an unreadable value.
 			get();
-			store.write([STORAGE_KEYS.entitlementCache, entitlementCache]);
+			store.writeReplaceable(STORAGE_KEYS.entitlementCache, entitlementCache);
 		},
 	};
 }

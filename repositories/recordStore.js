@@ -33,6 +33,16 @@ export function createRecordStore(storage) {
 		queueMicrotask(notifyListeners);
 	}
 
+	function writeValue(key, value) {
+		if (value !== null) {
+			storage.set(key, JSON.stringify(value));
+			return;
+		}
+		// Unlike `set`, MMKV's `remove` does not throw when it fails.
+		storage.remove(key);
+		if (storage.getString(key) !== undefined) throw new Error(`Could not remove key ${key}.`);
+	}
+
 	function enqueueQuarantine(key) {
 		const rawText = unreadableTextsByKey.get(key);
 		if (rawText !== undefined)
@@ -64,9 +74,21 @@ export function createRecordStore(storage) {
 				enqueueQuarantine(key);
 				unreadableTextsByKey.delete(key);
 				valuesByKey.set(key, value);
-				writeQueue.enqueue(key, () =>
-					value === null ? storage.remove(key) : storage.set(key, JSON.stringify(value)),
-				);
+				writeQueue.enqueue(key, () => writeValue(key, value));
+			}
+			flushWrites();
+		},
+
+		/** As `write`, for a value that can be fetched again: a failure loses nothing of the user's. */
+		writeReplaceable(key, value) {
+			valuesByKey.set(key, value);
+			try {
+				if (unreadableTextsByKey.has(key))
+					quarantineText(storage, key, unreadableTextsByKey.get(key));
+				writeValue(key, value);
+				unreadableTextsByKey.delete(key);
+			} catch {
+				// The value stays in memory until the next answer replaces it.
 			}
 			flushWrites();
 		},
@@ -74,7 +96,9 @@ export function createRecordStore(storage) {
 		/** @returns {string[]} The unsorted keys under `prefix`. Linear in the number of keys. */
 		listKeys(prefix) {
 			return [...new Set([...storage.getAllKeys(), ...valuesByKey.keys()])].filter(
-				(key) => key.startsWith(prefix) && valuesByKey.get(key) !== null,
+				(key) =>
+					key.startsWith(prefix) &&
+					(valuesByKey.get(key) !== null || unreadableTextsByKey.has(key)),
 			);
 		},
 

@@ -1,7 +1,7 @@
 import { STORAGE_KEYS } from '@/constants/storage';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/schemas/settings';
 
-import { decodeRecord } from './decodeRecord';
+import { decodeRecord, decodeValidFields } from './decodeRecord';
 
 export function createSettingsRepository({ store, dayEntries }) {
 	/** A user with entries has been through Onboarding, and must not be sent there again. */
@@ -19,13 +19,23 @@ export function createSettingsRepository({ store, dayEntries }) {
 
 	function decodeSettings(rawText) {
 		const { value, isIntact } = decodeRecord(rawText, settingsSchema);
-		return { value: value ?? createRecoverySettings(), isIntact };
+		if (isIntact) return { value, isIntact };
+		const validFields = decodeValidFields(rawText, settingsSchema);
+		return { value: { ...createRecoverySettings(), ...validFields }, isIntact };
 	}
 
-	const get = () => store.read(STORAGE_KEYS.settings, decodeSettings) ?? DEFAULT_SETTINGS;
+	const readStored = () => store.read(STORAGE_KEYS.settings, decodeSettings);
+	const get = () => readStored() ?? DEFAULT_SETTINGS;
 
 	return {
 		get,
+
+		/** MMKV's recovery from a damaged file can drop whole keys. */
+		restoreIfLost() {
+			if (readStored() === null && dayEntries.getDates().length > 0) {
+				store.write([STORAGE_KEYS.settings, createRecoverySettings()]);
+			}
+		},
 
 		/** Merges `fields` into the settings. Other fields keep their identity. */
 		update(fields) {

@@ -90,6 +90,32 @@ test('one malformed item leaves the rest of its list readable', () => {
 	expect(journal.symptoms.getAll().map((symptom) => symptom.name)).toContain('Itchy skin');
 });
 
+test('one invalid preference leaves the app lock on', () => {
+	const journal = openCorrupted('settings', (text) => text.replace('"all"', '52'));
+	expect(journal.settings.get()).toEqual({ ...fixture.settings, trendRange: 12 });
+});
+
+test('a journal that has lost its settings stays onboarded', () => {
+	const { settings, ...remainingKeys } = fixture;
+	expect(openJournal(loadFixture(remainingKeys)).settings.get().onboardedAt).not.toBeNull();
+});
+
+test('every scored symptom is active again when the list of symptoms is unreadable', () => {
+	const symptoms = openCorrupted('symptoms', CORRUPTIONS.truncated).symptoms.getAll();
+	expect(symptoms.filter(({ active }) => active).map(({ name }) => name)).toEqual([
+		'Hot flashes',
+		'Brain fog',
+		'Fatigue',
+		'Recovered symptom 1',
+	]);
+});
+
+test('an unreadable day counts as a day, whether or not it has been read', () => {
+	const journal = openCorrupted('dayEntries/2026-12-28', CORRUPTIONS.truncated);
+	journal.dayEntries.get('2026-12-28');
+	expect(journal.dayEntries.getDates()).toHaveLength(6);
+});
+
 test('a second corruption of a key does not overwrite the text of the first', () => {
 	const key = 'dayEntries/2026-12-28';
 	const { storage } = openJournal(loadFixture(fixture));
@@ -105,7 +131,9 @@ test('a second corruption of a key does not overwrite the text of the first', ()
 test('unreadable text is not overwritten while its copy cannot be written', () => {
 	const key = 'dayEntries/2026-12-28';
 	const journal = openCorrupted(key, CORRUPTIONS.truncated);
-	journal.storage.setDiskFull(true);
+	jest.spyOn(journal.storage, 'set').mockImplementation(() => {
+		throw new Error('No space for the copy');
+	});
 	journal.dayEntries.remove('2026-12-28');
 	expect(journal.storage.getString(key)).toBe(journal.rawText);
 });

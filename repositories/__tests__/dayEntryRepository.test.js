@@ -38,6 +38,13 @@ test('a note that quotes the period field does not make a period day', () => {
 	expect(openJournal(journal.storage).dayEntries.getPeriodDates()).toEqual([]);
 });
 
+test('a removal that the disk refuses is reported as unsaved', () => {
+	const journal = openJournal(loadFixture(fixture));
+	journal.storage.setDiskFull(true);
+	journal.dayEntries.remove('2026-12-31');
+	expect(journal.faults.hasUnsavedChanges()).toBe(true);
+});
+
 test('an edit writes one key', () => {
 	const journal = openJournal(loadFixture(fixture));
 	const set = jest.spyOn(journal.storage, 'set');

@@ -11,44 +11,45 @@ const OPERATIONS = {
 
 beforeEach(() => jest.useFakeTimers());
 
-function relaunch(storage) {
+function relaunchJournal(storage) {
 	storage.setWriteLimit(Infinity);
 	return openJournal(storage);
 }
 
-/** @returns {object[]} The storage after `run` was stopped at its second write, its third, and so on. */
-function listInterruptedStorages(createStorage, run) {
+/** @returns {object[]} The storage after `runOperation` was stopped at its second write, its third, and so on. */
+function listInterruptedStorages(createStorage, runOperation) {
 	const storages = [];
 	for (let writeCount = 1; ; writeCount++) {
 		const storage = createStorage();
 		storage.setWriteLimit(writeCount);
-		if (!run(storage).faults.hasUnsavedChanges()) return storages;
+		if (!runOperation(storage).faults.hasUnsavedChanges()) return storages;
 		storages.push(storage);
 	}
 }
 
 describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
 	const createStorage = () => loadFixture(fixture);
-	function run(storage) {
+	function runOperation(storage) {
 		const journal = openJournal(storage);
 		operation(journal);
 		return journal;
 	}
 
 	test('is completed by the next launch, wherever it was interrupted', () => {
-		const expectedDump = dumpStorage(run(createStorage()));
-		const storages = listInterruptedStorages(createStorage, run);
+		const expectedDump = dumpStorage(runOperation(createStorage()));
+		const storages = listInterruptedStorages(createStorage, runOperation);
 		expect(storages.length).toBeGreaterThan(3);
-		for (const storage of storages) expect(dumpStorage(relaunch(storage))).toEqual(expectedDump);
+		for (const storage of storages)
+			expect(dumpStorage(relaunchJournal(storage))).toEqual(expectedDump);
 	});
 
 	test('is completed by a retry after a full disk', () => {
 		const storage = createStorage();
 		storage.setDiskFull(true);
-		const journal = run(storage);
+		const journal = runOperation(storage);
 		storage.setDiskFull(false);
 		journal.faults.retryWrites();
-		expect(dumpStorage(journal)).toEqual(dumpStorage(run(createStorage())));
+		expect(dumpStorage(journal)).toEqual(dumpStorage(runOperation(createStorage())));
 	});
 });
 
@@ -56,7 +57,7 @@ test('a first launch is completed by the next, wherever it was interrupted', () 
 	const storages = listInterruptedStorages(createFakeStorage, openJournal);
 	expect(storages.length).toBeGreaterThan(3);
 	for (const storage of storages) {
-		expect(dumpStorage(relaunch(storage))).toEqual(dumpStorage(openJournal()));
+		expect(dumpStorage(relaunchJournal(storage))).toEqual(dumpStorage(openJournal()));
 	}
 });
 

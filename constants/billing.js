@@ -9,8 +9,6 @@ export const PRODUCT_IDS = {
 /** The longest that one billing period can be, so that an estimated expiry is never early. */
 export const MAX_BILLING_PERIOD_DAYS = { monthly: 31, annual: 366 };
 
-export const TRIAL_DAYS = 7;
-
 export const INACTIVE_ENTITLEMENT = Object.freeze({ active: false, plan: null, expiresAt: null });
 
 export const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';

@@ -45,7 +45,7 @@ export const CATALOG_TEXT = {
 		editTitle: 'Edit trigger or habit',
 		deleteLabel: 'Delete trigger or habit',
 		placeholder: 'For example, a long drive',
-		referenceNoun: 'logged day',
+		referenceNoun: 'daily tag',
 		suggestions: ['Late night', 'Sugar', 'Travel', 'Time outdoors'],
 	},
 };

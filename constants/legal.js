@@ -59,7 +59,7 @@ export const PRIVACY = {
 		},
 		{
 			heading: 'If you lose or replace this phone',
-			body: 'There is no other copy, so your journal can’t be recovered. Your subscription belongs to your store account, and Restore brings it back.',
+			body: 'Evenday keeps no other copy, so it can’t recover your journal. Your subscription belongs to your store account, and Restore brings it back.',
 		},
 		{
 			heading: 'Who can see it',

@@ -5,6 +5,7 @@ export const MAX_SCORE = 10;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_EVENT_TITLE_LENGTH = 60;
+export const MAX_QUERY_LENGTH = 100;
 export const MAX_QUESTION_LENGTH = 200;
 
 /** Applies to symptoms and to factors separately, built-in items included. */

@@ -2,7 +2,7 @@
 export const SETUP_TIPS = [
 	{
 		text: 'Tap a slider to score today, from 0 for none to 10 for the worst. It saves as you go.',
-		linkLabel: 'Choose your symptoms',
+		linkLabel: 'Change your symptoms',
 		href: '/more/symptoms',
 	},
 	{
@@ -26,7 +26,7 @@ export const SETUP_TIPS = [
 		href: '/more/events',
 	},
 	{
-		text: 'Seeing your doctor? Everything you’ve logged fits on one page, with your own questions.',
+		text: 'Seeing your doctor? Your scores, periods and treatments fit on one page, with your own questions.',
 		linkLabel: 'See your appointment summary',
 		href: '/more/appointment',
 	},

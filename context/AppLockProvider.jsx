@@ -6,7 +6,7 @@ import { createRequiredContext } from './createRequiredContext';
 import { useRepositories } from './RepositoriesProvider';
 import { useServices } from './ServicesProvider';
 
-export const [AppLockContext, useAppLockController] = createRequiredContext('AppLockProvider');
+const [AppLockContext, useAppLockController] = createRequiredContext('AppLockProvider');
 
 /** Shares one controller between the lock screen and Settings, which both open prompts. */
 export function AppLockProvider({ children }) {
@@ -15,3 +15,5 @@ export function AppLockProvider({ children }) {
 	const [controller] = useState(() => createAppLockController({ appLock, settings }));
 	return <AppLockContext value={controller}>{children}</AppLockContext>;
 }
+
+export { useAppLockController };

@@ -2,8 +2,7 @@ import { useColorScheme } from 'nativewind';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export const [ColorSchemeContext, useColorSchemeName] =
-	createRequiredContext('ColorSchemeProvider');
+const [ColorSchemeContext, useColorSchemeName] = createRequiredContext('ColorSchemeProvider');
 
 /**
  * Provides `light` or `dark`. NativeWind's hook subscribes during render and never unsubscribes a
@@ -13,3 +12,5 @@ export function ColorSchemeProvider({ children }) {
 	const { colorScheme } = useColorScheme();
 	return <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>;
 }
+
+export { useColorSchemeName };

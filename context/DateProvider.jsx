@@ -9,8 +9,8 @@ import { useServices } from './ServicesProvider';
 
 const MILLISECONDS_PER_MINUTE = 60000;
 
-export const [TodayContext, useToday] = createRequiredContext('DateProvider');
-export const [DateFormatterContext, useDateFormatter] = createRequiredContext('DateProvider');
+const [TodayContext, useToday] = createRequiredContext('DateProvider');
+const [DateFormatterContext, useDateFormatter] = createRequiredContext('DateProvider');
 
 /** Calls `listener` at the start of every minute, and when the app changes state. */
 function subscribeToClock(listener) {
@@ -52,3 +52,5 @@ export function DateProvider({ children }) {
 		</TodayContext>
 	);
 }
+
+export { useToday, useDateFormatter };

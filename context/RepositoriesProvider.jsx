@@ -7,7 +7,7 @@ import { createRepositories, NewerSchemaVersionError } from '@/repositories/crea
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesProvider';
 
-export const [RepositoriesContext, useRepositories] = createRequiredContext('RepositoriesProvider');
+const [RepositoriesContext, useRepositories] = createRequiredContext('RepositoriesProvider');
 
 function openRepositories({ storage, device }) {
 	try {
@@ -27,3 +27,5 @@ export function RepositoriesProvider({ newerVersionFallback, children }) {
 	if (repositories === null) return newerVersionFallback;
 	return <RepositoriesContext value={repositories}>{children}</RepositoriesContext>;
 }
+
+export { RepositoriesContext, useRepositories };

@@ -19,7 +19,9 @@ function createBillingFromCache(storage) {
 	const rawText = storage.getString(STORAGE_KEYS.entitlementCache);
 	const { active, plan, expiresAt } = decodeRecord(rawText, entitlementCacheSchema).value ?? {};
 	const isCurrent = active && Date.parse(expiresAt) > Date.now();
-	return createFakeBilling(isCurrent ? { subscription: 'active', plan, expiresAt } : {});
+	return createFakeBilling(
+		isCurrent ? { subscription: 'active', plan, expiresAt } : { isTrialEligible: !active },
+	);
 }
 
 /** The fakes, over storage that survives a reload and is separate from the production journal. */

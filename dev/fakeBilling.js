@@ -3,12 +3,12 @@ import {
 	INACTIVE_ENTITLEMENT,
 	MAX_BILLING_PERIOD_DAYS,
 	PLAN_IDS,
-	TRIAL_DAYS,
 } from '@/constants/billing';
 import { MILLISECONDS_PER_DAY } from '@/lib/dates';
 
 export const SUBSCRIPTION_STATES = ['none', 'active', 'trial', 'expired', 'restorable'];
 export const RESPONSES = ['normal', 'refuse', 'slow', 'offline', 'cancel', 'pending', 'suspended'];
+const TRIAL_DAYS = 7;
 const PRICES = { monthly: 4.99, annual: 39.99 };
 
 function assertOneOf(name, value, allowedValues) {

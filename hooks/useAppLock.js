@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesProvider';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useSetting } from './useSetting';
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 
 const MESSAGES = {
 	passcodeRemoved: 'App lock is paused until this phone has a passcode again.',
@@ -18,7 +18,7 @@ const MESSAGES = {
 function usePreviewProtection() {
 	const { appLock } = useServices();
 	const [isEnabled] = useSetting('appLockEnabled');
-	const showToast = useToast();
+	const showToast = useShowToast();
 
 	useEffect(() => {
 		if (!isEnabled) return undefined;
@@ -35,7 +35,7 @@ export function useAppLock() {
 	const controller = useAppLockController();
 	const isLocked = useSyncExternalStore(controller.subscribe, controller.isLocked);
 	const [hasFailed, setHasFailed] = useState(false);
-	const showToast = useToast();
+	const showToast = useShowToast();
 	usePreviewProtection();
 
 	function unlockJournal() {
@@ -65,7 +65,7 @@ export function useAppLock() {
 export function useAppLockSetting() {
 	const controller = useAppLockController();
 	const [isEnabled] = useSetting('appLockEnabled');
-	const showToast = useToast();
+	const showToast = useShowToast();
 
 	async function setIsEnabled(nextIsEnabled) {
 		const result = await controller.setEnabled(nextIsEnabled);

@@ -12,6 +12,7 @@ export function useCatalog(catalogName) {
 
 /** The edits of a catalog; see repositories/catalogRepository.js. */
 export function useCatalogActions(catalogName) {
-	const { add, rename, setActive, swap, remove, countReferences } = useRepositories()[catalogName];
-	return { add, rename, setActive, swap, remove, countReferences };
+	const { add, rename, setActive, moveItem, remove, countReferences } =
+		useRepositories()[catalogName];
+	return { add, rename, setActive, moveItem, remove, countReferences };
 }

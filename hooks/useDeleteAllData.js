@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import Toast from 'react-native-toast-message';
 
+import { useReminderScheduler } from '@/context/ReminderProvider';
 import { useRepositories } from '@/context/RepositoriesProvider';
 
-import { useReminderScheduler } from './useReminderScheduler';
 import { useRepositoryValue } from './useRepositoryValue';
 
 /** `deleteAllData` calls `onDeleted` after a wipe, and sets `hasFailed` if the storage refuses. */

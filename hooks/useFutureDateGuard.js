@@ -1,6 +1,6 @@
 import { FutureDateError } from '@/repositories/dayEntryRepository';
 
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 
 /**
  * A time-zone change can put a day in the future before the screen has noticed.
@@ -8,7 +8,7 @@ import { useToast } from './useToast';
  * @returns {(edit: () => void) => void} Runs `edit`, and shows `message` if its date is refused.
  */
 export function useFutureDateGuard(message) {
-	const showToast = useToast();
+	const showToast = useShowToast();
 
 	return function applyEdit(edit) {
 		try {

@@ -6,7 +6,8 @@ import { useRepositories } from '@/context/RepositoriesProvider';
 
 import { useFocusedRepositoryValue } from './useRepositoryValue';
 
-function useDeferredRepositoryValue(selectValue) {
+/** As `useFocusedRepositoryValue`, but null for the first paint. */
+export function useDeferredRepositoryValue(selectValue) {
 	const hasPainted = useDeferredValue(true, false);
 	return useFocusedRepositoryValue((repositories) =>
 		hasPainted ? selectValue(repositories) : null,

@@ -27,9 +27,9 @@ export function useRelaxSession() {
 		if (appState !== 'active') timer.pause();
 	});
 
-	function start(durationSec) {
+	function startSession(durationSec) {
 		timer.start({ durationSec, date: today, startedAt: new Date().toISOString() });
 	}
 
-	return { ...timer, start, state };
+	return { ...timer, startSession, state };
 }

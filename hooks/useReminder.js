@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { useReminderScheduler } from './useReminderScheduler';
+import { useReminderScheduler } from '@/context/ReminderProvider';
+
 import { useSetting } from './useSetting';
 
 /** The reminder's settings and edits; see lib/reminderScheduler.js for `fault`. */

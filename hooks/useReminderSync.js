@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useReminderScheduler } from '@/context/ReminderProvider';
 import { useServices } from '@/context/ServicesProvider';
 
 import { useAccessState } from './useAccessState';
 import { useAppStateChange } from './useAppStateChange';
-import { useReminderScheduler } from './useReminderScheduler';
 
 /** Each call acts on one navigator: the root stack, the journal's stack, then the tabs. */
 function openToday() {
@@ -30,10 +30,10 @@ export function useReminderSync() {
 	useEffect(() => reminder.onOpen(() => handleOpen()), [reminder]);
 
 	useEffect(() => {
-		scheduler.synchronize();
+		scheduler.synchronizeReminder();
 	}, [scheduler]);
 
 	useAppStateChange((state) => {
-		if (state === 'active') scheduler.synchronize();
+		if (state === 'active') scheduler.synchronizeReminder();
 	});
 }

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 /**
- * The form of a sheet. `submit` validates against `schema`, then calls `onSave` with the parsed
+ * The form of a sheet. `submitForm` validates against `schema`, then calls `onSave` with the parsed
  * values, at most once: validation is asynchronous, so a double tap could otherwise save twice.
  */
 export function useSheetForm({ schema, defaultValues, onSave }) {
@@ -20,5 +20,5 @@ export function useSheetForm({ schema, defaultValues, onSave }) {
 		onSave(values);
 	}
 
-	return { control, isDirty, setValue, submit: () => handleSubmit(saveOnce)() };
+	return { control, isDirty, setValue, submitForm: () => handleSubmit(saveOnce)() };
 }

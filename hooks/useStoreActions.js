@@ -4,8 +4,8 @@ import { activeEntitlementSchema, entitlementSchema } from '@/schemas/entitlemen
 
 import { useBilling } from './useBilling';
 import { useEntitlementActions } from './useEntitlement';
+import { useShowToast } from './useShowToast';
 import { useLogEvent } from './useTelemetry';
-import { useToast } from './useToast';
 
 const INCOMPLETE_STATUSES = ['cancelled', 'pending', 'suspended'];
 const MESSAGES = {
@@ -19,7 +19,7 @@ function usePurchaseMutation() {
 	const billing = useBilling();
 	const { receiveEntitlement } = useEntitlementActions();
 	const logEvent = useLogEvent();
-	const showToast = useToast();
+	const showToast = useShowToast();
 
 	return useMutation({
 		async mutationFn(planId) {
@@ -39,7 +39,7 @@ function usePurchaseMutation() {
 function useRestoreMutation() {
 	const billing = useBilling();
 	const { receiveEntitlement } = useEntitlementActions();
-	const showToast = useToast();
+	const showToast = useShowToast();
 
 	return useMutation({
 		// The answer is null if the user dismissed the store's sign-in.

@@ -1,18 +1,18 @@
 import { addDays, countDaysBetween, getRecentWeeksRange } from './dates';
-import { compareSymptoms, COMPARISON_DAY_COUNT, hasBothMeans } from './eventComparison';
 import { summarizePeriods } from './periodSummary';
 import { collectScores, getScoreBand, rankSymptoms } from './scores';
 import { calculateMeanSeries, groupEntriesByRange, listRecentWeeks } from './series';
 
 const MAX_EARLIER_EVENT_COUNT = 3;
+const LOOKBACK_DAY_COUNT = 84;
 
 /**
  * @returns {{ startDate: string, endDate: string }} The entries that `createAppointmentSummary`
- * needs: its weeks, and the 12 weeks before them for early treatments and periods.
+ * needs: its weeks, and the 12 weeks before them for a period that began earlier.
  */
 export function getAppointmentEntryRange(today, weekCount) {
 	const { startDate, endDate } = getRecentWeeksRange(today, weekCount);
-	return { startDate: addDays(startDate, -COMPARISON_DAY_COUNT), endDate };
+	return { startDate: addDays(startDate, -LOOKBACK_DAY_COUNT), endDate };
 }
 
 function summarizeSymptoms(rangeEntries, symptoms, weeks) {
@@ -35,8 +35,8 @@ function summarizeSymptoms(rangeEntries, symptoms, weeks) {
  * @param {object[]} journal.timelineEvents Oldest first.
  * @param {string} journal.today
  * @param {number} journal.weekCount
- * @returns {object} `treatments` are the events in `range`, and `earlierEvents` the latest few
- * before it, which may still apply. Both are newest first.
+ * @returns {object} `events` are those in `range` and the latest few before it, which may still
+ * apply, newest first. `firstLoggedDate` is the first of `dayEntries`.
  */
 export function createAppointmentSummary({
 	dayEntries,
@@ -56,18 +56,12 @@ export function createAppointmentSummary({
 		loggedDayCount: rangeEntries.length,
 		symptomSummaries: summarizeSymptoms(rangeEntries, symptoms, listRecentWeeks(today, weekCount)),
 		periods: summarizePeriods({ dayEntries, loadedStartDate, range }),
-		treatments: timelineEvents
-			.filter(isInRange)
-			.reverse()
-			.map((event) => ({
-				event,
-				comparisons: compareSymptoms({ dayEntries, symptoms, eventDate: event.date, today }).filter(
-					hasBothMeans,
-				),
-			})),
-		earlierEvents: timelineEvents
-			.filter(({ date }) => date < range.startDate)
-			.slice(-MAX_EARLIER_EVENT_COUNT)
-			.reverse(),
+		events: [
+			...timelineEvents
+				.filter(({ date }) => date < range.startDate)
+				.slice(-MAX_EARLIER_EVENT_COUNT),
+			...timelineEvents.filter(isInRange),
+		].reverse(),
+		firstLoggedDate: dayEntries[0]?.date ?? null,
 	};
 }

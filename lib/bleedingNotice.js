@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from './dates';
+import { addDays, countDaysBetween, listDates } from './dates';
 import { findPeriodRuns } from './periods';
 
 const MIN_GAP_DAYS = 365;
@@ -43,4 +43,27 @@ export function findBleedingNotice({
 		.findLast(({ run, reason }) => reason && (date === undefined || run.dates.includes(date)));
 	if (!notice) return null;
 	return notice.run.dates.some((runDate) => dismissedDates.includes(runDate)) ? null : notice;
+}
+
+/**
+ * The period days that decide the note for `date`, found without reading the whole history.
+ *
+ * @param {string} date
+ * @param {(date: string) => boolean} isPeriodDay
+ * @returns {string[]} The run that contains `date`, after the previous period day if that is within
+ * 365 days of it. Empty if `date` is not a period day.
+ */
+export function listRunWithPreviousDate(date, isPeriodDay) {
+	if (!isPeriodDay(date)) return [];
+	let startDate = date;
+	let endDate = date;
+	while (isPeriodDay(addDays(startDate, -1))) startDate = addDays(startDate, -1);
+	while (isPeriodDay(addDays(endDate, 1))) endDate = addDays(endDate, 1);
+
+	const runDates = listDates(startDate, endDate);
+	for (let ageDays = 2; ageDays <= MIN_GAP_DAYS; ageDays++) {
+		const earlierDate = addDays(startDate, -ageDays);
+		if (isPeriodDay(earlierDate)) return [earlierDate, ...runDates];
+	}
+	return runDates;
 }

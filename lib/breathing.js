@@ -1,9 +1,9 @@
 import { EXHALE_DURATION_MS, INHALE_DURATION_MS } from '@/constants/relax';
 
+import { SECONDS_PER_MINUTE } from './dates';
 import { formatCount, formatList } from './text';
 
 const BREATH_DURATION_MS = INHALE_DURATION_MS + EXHALE_DURATION_MS;
-const SECONDS_PER_MINUTE = 60;
 const MIN_SCALE = 0.55;
 const MIN_OPACITY = 0.3;
 

@@ -1,9 +1,9 @@
 // A `symptomId` of null stands for all symptoms: a day is then colored by its mean score.
+import { SCORE_BANDS } from '@/constants/scoreBands';
+
 import { hasScore } from './dayEntries';
 import { calculateDayMean, calculateMeanScore, collectScores, getScoreBand } from './scores';
 import { formatCount } from './text';
-
-const SCORE_BAND_NAMES = ['low', 'mid', 'high'];
 
 /**
  * @returns {'low' | 'mid' | 'high' | 'unscored' | null} The day's band; `unscored` if it has no
@@ -59,7 +59,7 @@ export function describeMonth(dayEntries, symptomId) {
 	if (dayEntries.length === 0) return 'nothing logged';
 
 	const dots = dayEntries.map((dayEntry) => getDayDot(dayEntry, symptomId));
-	const bandTexts = SCORE_BAND_NAMES.flatMap((band) => {
+	const bandTexts = Object.keys(SCORE_BANDS).flatMap((band) => {
 		const dayCount = dots.filter((dot) => dot === band).length;
 		return dayCount > 0 ? [`${dayCount} ${band}`] : [];
 	});

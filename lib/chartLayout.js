@@ -4,10 +4,10 @@ import { MAX_SCORE } from '@/constants/limits';
 
 import { countDaysBetween, getMonth } from './dates';
 import { splitSeriesAtGaps } from './series';
+import { MONTHS_PER_YEAR } from './years';
 
 /** Keeps a mark at 0, at 10 or at either end inside the canvas. */
 export const PLOT_INSET = 8;
-const MONTHS_PER_YEAR = 12;
 /** With more months than this, the axis names years only. */
 const MAX_MONTH_AXIS_LENGTH = 24;
 

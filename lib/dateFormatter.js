@@ -16,7 +16,8 @@ export function isMonthFirstLocale(localeTag) {
 
 /**
  * Creates English date and time formatters in the phone's date order and clock. The examples are
- * day-first. A date outside the year of `today` always shows its year, except in `formatShortDate`.
+ * day-first. A date outside the year of `today` shows its year, except in `formatShortDate` and at
+ * the start of a range.
  *
  * @param {{ today: string, isMonthFirst: boolean, uses24HourClock: boolean }} options
  */

@@ -2,6 +2,7 @@
 // correctly as strings. All arithmetic is in UTC, so no result depends on the time zone.
 
 export const DAYS_PER_WEEK = 7;
+export const SECONDS_PER_MINUTE = 60;
 export const MILLISECONDS_PER_DAY = 86400000;
 
 const DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;

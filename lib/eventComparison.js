@@ -8,7 +8,9 @@ import {
 } from './scores';
 
 export const COMPARISON_WEEK_COUNT = 12;
-export const COMPARISON_DAY_COUNT = COMPARISON_WEEK_COUNT * DAYS_PER_WEEK;
+const COMPARISON_DAY_COUNT = COMPARISON_WEEK_COUNT * DAYS_PER_WEEK;
+/** With fewer scored days on a side, the two means are shown but their difference is not. */
+const MIN_COMPARED_DAY_COUNT = 7;
 
 /**
  * @typedef {{ meanScore: number | null, scoredDayCount: number }} ScoreSummary
@@ -61,6 +63,9 @@ export function compareSymptoms({ dayEntries, symptoms, eventDate, today }) {
 export function describeComparison({ before, since }) {
 	if (before.scoredDayCount === 0) return 'No scores before';
 	if (since.scoredDayCount === 0) return 'No scores since';
+	if (Math.min(before.scoredDayCount, since.scoredDayCount) < MIN_COMPARED_DAY_COUNT) {
+		return 'Too few days to compare';
+	}
 
 	const change = calculateMeanChange(since.meanScore, before.meanScore);
 	if (change === 0) return 'Same as before';

@@ -1,4 +1,5 @@
 import { getDayDot } from './calendar';
+import { createMarkPath } from './chartLayout';
 import { DAYS_PER_WEEK, getMonthRange, getWeekdayIndex } from './dates';
 
 const CELL_WIDTH = 14;
@@ -12,11 +13,6 @@ export const MINI_MONTH_WIDTH = DAYS_PER_WEEK * CELL_WIDTH;
 export const MINI_MONTH_HEIGHT = MAX_WEEK_COUNT * CELL_HEIGHT;
 
 const getDayNumber = (date) => Number(date.slice(8));
-
-function createCirclePath(centerX, centerY, radius) {
-	const arc = `a${radius} ${radius} 0 1 0`;
-	return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-}
 
 /**
  * Draws a month as one SVG path per kind of mark, so that a year needs dozens of native views
@@ -41,7 +37,10 @@ export function createMiniMonthPaths(month, dayEntries, symptomId) {
 		const dayEntry = entriesByDay.get(day);
 		const dot = (dayEntry && getDayDot(dayEntry, symptomId)) ?? 'blank';
 
-		appendPath(dot, createCirclePath(left + CELL_WIDTH / 2, top + DOT_CENTER_Y, DOT_RADII[dot]));
+		appendPath(
+			dot,
+			createMarkPath('circle', { x: left + CELL_WIDTH / 2, y: top + DOT_CENTER_Y }, DOT_RADII[dot]),
+		);
 		if (dayEntry?.period) appendPath('period', `M${left} ${top + UNDERLINE_Y}h${CELL_WIDTH}`);
 	}
 	return paths;

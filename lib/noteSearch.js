@@ -1,6 +1,3 @@
-/** In UTF-16 code units. */
-export const MAX_QUERY_LENGTH = 100;
-
 // Excerpt lengths count clusters: characters as the user sees them.
 const LEADING_CONTEXT_LENGTH = 60;
 const TRAILING_CONTEXT_LENGTH = 100;

@@ -1,7 +1,7 @@
 import { addDays } from './dates';
 import { formatCount } from './text';
+import { MONTHS_PER_YEAR } from './years';
 
-const MONTHS_PER_YEAR = 12;
 const PLAN_NAMES = { annual: 'Annual', monthly: 'Monthly', trial: 'Free trial' };
 const BILLING_PERIODS = { annual: 'year', monthly: 'month' };
 

@@ -1,6 +1,6 @@
 import { countDaysBetween } from './dates';
 import { createTrendComparison, listSharedComparisons } from './patternComparisons';
-import { calculateMeanChange, calculateMeanScore } from './scores';
+import { calculateMeanChange, calculateMeanScore, listScoredSymptomIds } from './scores';
 
 /** Scored days on each side of an event or of a trend's midpoint. */
 const MIN_SHIFT_GROUP_DAY_COUNT = 14;
@@ -24,7 +24,7 @@ export const MIN_SCORED_DAY_COUNT = 2 * MIN_SHIFT_GROUP_DAY_COUNT;
 
 /** @returns {Series[]} One per symptom scored in `dayEntries` (oldest first), sorted by id. */
 export function listSeries(dayEntries) {
-	const symptomIds = Object.keys(Object.assign({}, ...dayEntries.map(({ scores }) => scores)));
+	const symptomIds = listScoredSymptomIds(dayEntries);
 	const dayOffsets = dayEntries.map(({ date }) => countDaysBetween(dayEntries[0].date, date));
 	return symptomIds.sort().map((symptomId) => {
 		const series = { symptomId, scores: [], dates: [], gaps: [], entryIndexes: [] };

@@ -1,4 +1,5 @@
-import { BEFORE_PERIOD_DAY_COUNT } from './patterns';
+import { COMPARISON_WEEK_COUNT } from './eventComparison';
+import { BEFORE_PERIOD_DAY_COUNT, PATTERN_WEEK_COUNT } from './patterns';
 import { calculateDayMean, calculateMeanScore, rankSymptoms } from './scores';
 import { formatList } from './text';
 
@@ -6,6 +7,7 @@ import { formatList } from './text';
  * @typedef {object} PatternCard
  * @property {string} key
  * @property {string} sentence
+ * @property {string | null} scope Explains days that differ from those of other cards or pages.
  * @property {string | null} inactiveLabel Names the symptom or factor if it is turned off.
  * @property {{ label: string, meanScore: number, dayCount: number }} baseline
  * @property {{ label: string, meanScore: number, dayCount: number }} exposed
@@ -26,16 +28,19 @@ const WORDING_BY_TYPE = {
 	}),
 	factor: ({ factor }) => ({
 		condition: `on days you logged “${factor.name}”`,
+		scope: 'Counted from the first day you logged it.',
 		baselineLabel: 'Without',
 		exposedLabel: 'With',
 	}),
 	relax: () => ({
 		condition: 'on days with a Relax session',
+		scope: 'Counted from your first session.',
 		baselineLabel: 'Without',
 		exposedLabel: 'With',
 	}),
 	event: ({ event }) => ({
 		condition: `after “${event.title}”`,
+		scope: `Covers all ${PATTERN_WEEK_COUNT} weeks; its own page compares up to ${COMPARISON_WEEK_COUNT} on each side.`,
 		baselineLabel: 'Before',
 		exposedLabel: 'Since',
 	}),
@@ -59,6 +64,7 @@ function createCard(pattern, dateFormatter) {
 	return {
 		key: [type, symptom.id, factor?.id, event?.id].join('/'),
 		sentence: `${symptom.name} scored ${difference > 0 ? 'higher' : 'lower'} ${wording.condition}`,
+		scope: wording.scope ?? null,
 		inactiveLabel: inactiveNames.length > 0 ? `Inactive: ${formatList(inactiveNames)}` : null,
 		baseline: { ...baseline, label: wording.baselineLabel ?? 'Other' },
 		exposed: { ...exposed, label: wording.exposedLabel },

@@ -1,4 +1,5 @@
 import { addDays, getWeekdayIndex, listDates } from './dates';
+import { hasFactor } from './dayEntries';
 import { findCycles } from './periods';
 
 export const BEFORE_PERIOD_DAY_COUNT = 5;
@@ -44,7 +45,7 @@ function listFactorComparisons(dayEntries) {
 	const factorIds = [...new Set(dayEntries.flatMap((dayEntry) => dayEntry.factorIds ?? []))];
 	const lastIndex = dayEntries.findLastIndex((dayEntry) => dayEntry.factorIds?.length > 0);
 	return factorIds.sort().map((factorId) => {
-		const uses = dayEntries.map((dayEntry) => dayEntry.factorIds?.includes(factorId) ?? false);
+		const uses = dayEntries.map((dayEntry) => hasFactor(dayEntry, factorId));
 		const firstIndex = uses.indexOf(true);
 		return {
 			subject: { type: 'factor', factorId },

@@ -50,18 +50,18 @@ export function createReminderScheduler({ reminder, settings }) {
 	}
 
 	/** @returns {Promise<'permissionDenied' | 'schedulingFailed' | null>} The resulting fault. */
-	function synchronize() {
+	function synchronizeReminder() {
 		queue = queue.then(applySettings);
 		return queue.then(() => fault);
 	}
 
 	function clearFaultAndSynchronize() {
 		setFault(null);
-		return synchronize();
+		return synchronizeReminder();
 	}
 
 	return {
-		synchronize,
+		synchronizeReminder,
 		clearFaultAndSynchronize,
 
 		/** Turning the reminder on asks for permission; a refusal turns it off again. */
@@ -74,7 +74,7 @@ export function createReminderScheduler({ reminder, settings }) {
 		/** @param {string} reminderTime Local time as `HH:mm`. */
 		setTime(reminderTime) {
 			settings.update({ reminderTime });
-			return synchronize();
+			return synchronizeReminder();
 		},
 
 		getFault: () => fault,

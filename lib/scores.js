@@ -1,3 +1,5 @@
+import { SCORE_BANDS } from '@/constants/scoreBands';
+
 const MAX_LOW_SCORE = 3;
 const MAX_MID_SCORE = 6;
 
@@ -23,6 +25,16 @@ export function getScoreBand(score) {
 	const roundedScore = Math.round(score);
 	if (roundedScore <= MAX_LOW_SCORE) return 'low';
 	return roundedScore <= MAX_MID_SCORE ? 'mid' : 'high';
+}
+
+/** @returns {string} The key in constants/colors.js for the band of `score`. */
+export function getScoreColorName(score) {
+	return SCORE_BANDS[getScoreBand(score)].colorName;
+}
+
+/** @returns {string[]} The id of each symptom that has a score in `dayEntries`. */
+export function listScoredSymptomIds(dayEntries) {
+	return Object.keys(Object.assign({}, ...dayEntries.map(({ scores }) => scores)));
 }
 
 /** @returns {number | null} The unrounded mean of a day's scores, or null with no scores. */

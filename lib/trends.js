@@ -1,7 +1,7 @@
 import { TREND_RANGE_OPTIONS } from '@/constants/options';
 
 import { addMonths, getMonth, getMonthRange, listMonths } from './dates';
-import { calculateMeanScore, collectScores } from './scores';
+import { calculateMeanScore, collectScores, listScoredSymptomIds } from './scores';
 import { groupEntriesByRange, listRecentWeeks } from './series';
 
 /** A new journal is padded to this many months, so that its chart has an axis to grow along. */
@@ -24,7 +24,7 @@ const MIN_MONTH_COUNT = 6;
 const cachedIntervals = new WeakMap();
 
 function calculateMeanScores(dayEntries) {
-	const symptomIds = Object.keys(Object.assign({}, ...dayEntries.map(({ scores }) => scores)));
+	const symptomIds = listScoredSymptomIds(dayEntries);
 	return new Map(symptomIds.map((id) => [id, calculateMeanScore(collectScores(dayEntries, id))]));
 }
 

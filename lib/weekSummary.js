@@ -6,6 +6,7 @@ import {
 	getWeekStart,
 	isValidDate,
 	listDates,
+	SECONDS_PER_MINUTE,
 } from './dates';
 import {
 	calculateDayMean,
@@ -15,8 +16,6 @@ import {
 	collectScores,
 	rankSymptoms,
 } from './scores';
-
-const SECONDS_PER_MINUTE = 60;
 
 /**
  * @typedef {object} WeekSummary

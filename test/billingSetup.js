@@ -7,7 +7,7 @@ import { DEFAULT_NOW, renderApp } from './renderApp';
 
 export const STORE_TIMEOUT_MS = 15000;
 export const TRIAL_LABEL = 'Start 7-day free trial';
-export const INACTIVE_CACHE = { active: false, plan: null, expiresAt: null };
+const INACTIVE_CACHE = { active: false, plan: null, expiresAt: null };
 
 /** @returns {{ expiresAt: string }} A cache that expired `dayCount` days before `DEFAULT_NOW`. */
 export function createExpiredCache(dayCount) {
@@ -30,6 +30,6 @@ export function queryTodayHeading() {
 
 export function queryPaywallHeading() {
 	return screen.queryByRole('heading', {
-		name: /^(See your patterns, privately|Your journal is kept)$/,
+		name: /^(See your patterns, privately|Your journal is still here)$/,
 	});
 }

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** Advances the fake clock, and runs the timers, promises and renders that fall due. */
 export async function advanceTime(durationMs) {
@@ -32,6 +34,12 @@ export function openUrl(url) {
 export function typeText(label, text) {
 	const input = screen.getByLabelText(label);
 	return performAction(() => fireEvent.changeText(input, text));
+}
+
+export async function dragVertically(gestureTestId, translationY) {
+	const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, translationY }));
+	await performAction(() => fireGestureHandler(getByGestureTestId(gestureTestId), events));
+	await advanceTime(1);
 }
 
 export function getSlider(name) {

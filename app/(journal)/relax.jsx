@@ -4,9 +4,9 @@ import RelaxSetup from '@/components/relax/RelaxSetup';
 import { useRelaxSession } from '@/hooks/useRelaxSession';
 
 export default function RelaxScreen() {
-	const { state, start, pause, resume, end, reset } = useRelaxSession();
+	const { state, startSession, pause, resume, end, reset } = useRelaxSession();
 
-	if (state.status === 'idle') return <RelaxSetup onStart={start} />;
+	if (state.status === 'idle') return <RelaxSetup onStart={startSession} />;
 	if (state.status === 'ended') return <RelaxResult state={state} onRestart={reset} />;
 	return <RelaxPlayer state={state} onPause={pause} onResume={resume} onEnd={end} />;
 }

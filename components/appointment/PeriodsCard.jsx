@@ -34,7 +34,7 @@ function PeriodRow({ period }) {
 }
 
 // Separate, so that the whole history is read only when the range has no period.
-function LastPeriodCard() {
+function NoPeriodsCard() {
 	const today = useToday();
 	const { formatDate } = useDateFormatter();
 	const lastDay = findLastPeriodDay(usePeriodDates() ?? [], today);
@@ -47,7 +47,7 @@ function LastPeriodCard() {
 
 /** @param {{ periods: object[] }} props See lib/periodSummary.js. */
 export default function PeriodsCard({ periods }) {
-	if (periods.length === 0) return <LastPeriodCard />;
+	if (periods.length === 0) return <NoPeriodsCard />;
 	return (
 		<SummaryCard {...CARD_PROPS} description={describePeriodSpread(periods)}>
 			{periods.map((period) => (

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import EventRow from '@/components/events/EventRow';
 import { Text } from '@/components/ui/text';
 import { useDateFormatter } from '@/context/DateProvider';
+import { useEventComparisons } from '@/hooks/useEventComparisons';
 import { formatItemLabel } from '@/lib/catalogItems';
-import { COMPARISON_WEEK_COUNT } from '@/lib/eventComparison';
+import { COMPARISON_WEEK_COUNT, hasBothMeans } from '@/lib/eventComparison';
 import { formatMeanScore } from '@/lib/scores';
 import { formatCount, pluralizeNoun } from '@/lib/text';
 
@@ -67,35 +68,31 @@ function ComparisonTable({ comparisons }) {
 	);
 }
 
-/** `treatments` and `earlierEvents` are those of lib/appointmentSummary.js. */
-export default function TreatmentsCard({ treatments, earlierEvents }) {
+function Treatment({ event }) {
 	const { formatDate } = useDateFormatter();
-	const hasComparisons = treatments.some(({ comparisons }) => comparisons.length > 0);
+	const comparisons = useEventComparisons(event.date).filter(hasBothMeans);
+	return (
+		<View>
+			<EventRow event={event} icon={null} value={formatDate(event.date)} />
+			{comparisons.length > 0 && <ComparisonTable comparisons={comparisons} />}
+		</View>
+	);
+}
 
+export default function TreatmentsCard({ events }) {
 	return (
 		<SummaryCard
 			icon={Signpost}
 			title="Treatments and changes"
-			description={treatments.length === 0 && 'None added in these weeks.'}
+			description={events.length === 0 && 'None added.'}
 		>
-			{treatments.map(({ event, comparisons }) => (
-				<View key={event.id}>
-					<EventRow event={event} icon={null} value={formatDate(event.date)} />
-					{comparisons.length > 0 && <ComparisonTable comparisons={comparisons} />}
-				</View>
+			{events.map((event) => (
+				<Treatment key={event.id} event={event} />
 			))}
-			{earlierEvents.map((event) => (
-				<EventRow
-					key={event.id}
-					event={event}
-					icon={null}
-					value={`Earlier, on ${formatDate(event.date)}`}
-				/>
-			))}
-			{hasComparisons && (
+			{events.length > 0 && (
 				<Text variant="caption" tone="muted" className="py-3">
-					Averages for up to {COMPARISON_WEEK_COUNT} weeks on each side. This shows what you logged,
-					not what caused it.
+					Averages cover up to {COMPARISON_WEEK_COUNT} weeks on each side. This shows what you
+					logged, not what caused it.
 				</Text>
 			)}
 		</SummaryCard>

@@ -1,16 +1,16 @@
 import { cva } from 'class-variance-authority';
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
 import { useDateFormatter, useToday } from '@/context/DateProvider';
 import { cn } from '@/lib/classNames';
 
 import { PeriodMark, ScoreDot } from './DayMarks';
 
-/** Two digits must fit one of seven columns. */
-const MAX_DAY_FONT_SCALE = 1.6;
+/** The window width at which two digits at normal text size just fit one of seven columns. */
+const MIN_WINDOW_WIDTH = 195;
 
 const cellVariants = cva('min-h-[46px] items-center justify-center rounded-[14px] border-[1.5px]', {
 	variants: {
@@ -35,6 +35,7 @@ const cellVariants = cva('min-h-[46px] items-center justify-center rounded-[14px
 
 /** The `dayComponent` of react-native-calendars. @param {{ marking?: DayMarking }} props */
 export default function DayCell({ date: dateData, marking = {}, onPress }) {
+	const { width: windowWidth } = useWindowDimensions();
 	const today = useToday();
 	const { formatDateWithWeekday } = useDateFormatter();
 	const date = dateData.dateString;
@@ -59,7 +60,7 @@ export default function DayCell({ date: dateData, marking = {}, onPress }) {
 					weight={isToday || isSelected ? 'semibold' : 'regular'}
 					tone={isSelected ? 'onPrimary' : 'default'}
 					numberOfLines={1}
-					maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+					maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, windowWidth / MIN_WINDOW_WIDTH)}
 					className="self-stretch text-center"
 				>
 					{dateData.day}

@@ -15,7 +15,7 @@ const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** Seven names must fit across a small phone. */
 const MAX_WEEKDAY_FONT_SCALE = 1.4;
 // The library reads its theme once, so the theme holds no color that depends on the scheme.
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 function WeekdayHeader() {
@@ -81,7 +81,7 @@ export default function MonthGrid({
 				dayComponent={DayCell}
 				markedDates={markingsByDate}
 				onDayPress={({ dateString }) => onDatePress(dateString)}
-				theme={THEME}
+				theme={CALENDAR_THEME}
 				style={CALENDAR_STYLE}
 			/>
 			{children}

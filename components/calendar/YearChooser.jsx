@@ -1,33 +1,24 @@
-import { useState } from 'react';
+import { View } from 'react-native';
 
-import CalendarPager from './CalendarPager';
+import { Text } from '@/components/ui/text';
+
 import OptionGrid from './OptionGrid';
 
-const YEARS_PER_PAGE = 20;
+const MIN_OPTION_COUNT = 20;
 
-/** Pages of years that end with `maxYear`. Pressing the title keeps `year`. */
+/** Lists the years up to `maxYear`, reaching back at least as far as `year`. */
 export default function YearChooser({ year, maxYear, onSelect }) {
-	const [endYear, setEndYear] = useState(
-		maxYear - Math.floor((maxYear - year) / YEARS_PER_PAGE) * YEARS_PER_PAGE,
-	);
-	const startYear = endYear - YEARS_PER_PAGE + 1;
-	const options = Array.from({ length: YEARS_PER_PAGE }, (_, index) => {
-		const value = startYear + index;
-		return { value, text: String(value), label: String(value) };
-	});
+	const length = Math.max(MIN_OPTION_COUNT, maxYear - year + 1);
+	const options = Array.from({ length }, (_, index) => maxYear - index)
+		.reverse()
+		.map((value) => ({ value, text: String(value), label: String(value) }));
 
 	return (
-		<CalendarPager
-			unit={`${YEARS_PER_PAGE} years`}
-			getTitle={(offset) =>
-				`${startYear + offset * YEARS_PER_PAGE} – ${endYear + offset * YEARS_PER_PAGE}`
-			}
-			titleHint="Closes the list of years"
-			hasNextPage={endYear < maxYear}
-			onMove={(offset) => setEndYear(endYear + offset * YEARS_PER_PAGE)}
-			onTitlePress={() => onSelect(year)}
-		>
+		<View>
+			<Text role="heading" variant="heading" className="py-[9px] text-center">
+				Choose a year
+			</Text>
 			<OptionGrid options={options} selectedValue={year} onSelect={onSelect} />
-		</CalendarPager>
+		</View>
 	);
 }

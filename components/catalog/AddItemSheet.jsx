@@ -19,11 +19,7 @@ export default function AddItemSheet({ catalogName, onClose }) {
 	const { addTitle, placeholder, suggestions } = CATALOG_TEXT[catalogName];
 	const items = useCatalog(catalogName);
 	const { add, setActive } = useCatalogActions(catalogName);
-	const {
-		control,
-		setValue,
-		submit: submitName,
-	} = useSheetForm({
+	const { control, setValue, submitForm } = useSheetForm({
 		schema: createCatalogFormSchema(items),
 		defaultValues: { name: '' },
 		onSave({ name }) {
@@ -43,14 +39,17 @@ export default function AddItemSheet({ catalogName, onClose }) {
 		onClose();
 	}
 
-	const submit = inactiveItem ? activateItem : submitName;
+	const handleSubmit = inactiveItem ? activateItem : submitForm;
 	return (
 		<Sheet
 			title={addTitle}
 			hasUnsavedInput={!isBlank(typedName)}
 			onClose={onClose}
 			footer={
-				<Button label={inactiveItem ? `Activate ${inactiveItem.name}` : 'Add'} onPress={submit} />
+				<Button
+					label={inactiveItem ? `Activate ${inactiveItem.name}` : 'Add'}
+					onPress={handleSubmit}
+				/>
 			}
 		>
 			<ControlledTextField
@@ -60,7 +59,7 @@ export default function AddItemSheet({ catalogName, onClose }) {
 				placeholder={placeholder}
 				autoFocus
 				returnKeyType="done"
-				onSubmitEditing={submit}
+				onSubmitEditing={handleSubmit}
 			/>
 			{inactiveItem && (
 				<Text variant="secondary" tone="muted">

@@ -1,27 +1,35 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { Button, IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/row';
+import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCatalog, useCatalogActions } from '@/hooks/useCatalog';
+import { findDropIndex } from '@/lib/catalogItems';
 
-import { getCatalogIcon } from './catalogIcons';
+import ReorderRow from './ReorderRow';
 
-/** Orders the active items with buttons, which also work without dragging and by screen reader. */
+const ROW_GAP = 8;
+const DEFAULT_ROW_HEIGHT = 58;
+
+/** Orders the active items by dragging, or with buttons that a screen reader can use too. */
 export default function ReorderSheet({ catalogName, onClose }) {
 	const activeItems = useCatalog(catalogName).filter((item) => item.active);
-	const { swap } = useCatalogActions(catalogName);
+	const { moveItem } = useCatalogActions(catalogName);
+	const heightsByIdRef = useRef(new Map());
 
-	function moveItem(item, targetIndex) {
-		swap(item.id, activeItems[targetIndex].id);
+	function moveToIndex(item, targetIndex) {
+		moveItem(item.id, activeItems[targetIndex].id);
 		AccessibilityInfo.announceForAccessibility(
 			`${item.name} is now ${targetIndex + 1} of ${activeItems.length}`,
 		);
+	}
+
+	function handleDrop(index, distance) {
+		const heights = activeItems.map(
+			({ id }) => (heightsByIdRef.current.get(id) ?? DEFAULT_ROW_HEIGHT) + ROW_GAP,
+		);
+		moveToIndex(activeItems[index], findDropIndex(heights, index, distance));
 	}
 
 	return (
@@ -31,30 +39,21 @@ export default function ReorderSheet({ catalogName, onClose }) {
 			footer={<Button label="Done" onPress={onClose} />}
 		>
 			<Text variant="secondary" tone="muted" className="px-1">
-				This is the order you’ll see on Today.
+				This is the order you’ll see on Today. Drag a handle, or use the arrows.
 			</Text>
-			<View className="gap-2">
+			<View style={{ gap: ROW_GAP }}>
 				{activeItems.map((item, index) => (
-					<Animated.View key={item.id} layout={LinearTransition.duration(180)}>
-						<Card className="py-0 pr-2">
-							<Row icon={getCatalogIcon(item)} title={item.name}>
-								<View className="flex-row">
-									<IconButton
-										label={`Move ${item.name} up`}
-										icon={ArrowUp}
-										isDisabled={index === 0}
-										onPress={() => moveItem(item, index - 1)}
-									/>
-									<IconButton
-										label={`Move ${item.name} down`}
-										icon={ArrowDown}
-										isDisabled={index === activeItems.length - 1}
-										onPress={() => moveItem(item, index + 1)}
-									/>
-								</View>
-							</Row>
-						</Card>
-					</Animated.View>
+					<ReorderRow
+						key={item.id}
+						name={item.name}
+						isFirst={index === 0}
+						isLast={index === activeItems.length - 1}
+						onLayout={(event) =>
+							heightsByIdRef.current.set(item.id, event.nativeEvent.layout.height)
+						}
+						onDrop={(distance) => handleDrop(index, distance)}
+						onStep={(step) => moveToIndex(item, index + step)}
+					/>
 				))}
 			</View>
 		</Sheet>

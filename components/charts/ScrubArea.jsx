@@ -3,11 +3,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createHorizontalPan, createStationaryTap } from '@/components/ui/gestures';
 import { findIntervalIndex } from '@/lib/chartLayout';
-
-/** A touch that moves this far is a scrub if horizontal, and a scroll if vertical. */
-const TOUCH_SLOP = 8;
-const MAX_TAP_DURATION_MS = 3000;
 
 /** Calls `onSelect` with the index of the interval under a tap or a horizontal drag. */
 export default function ScrubArea({ plot, onSelect, children }) {
@@ -21,12 +18,9 @@ export default function ScrubArea({ plot, onSelect, children }) {
 		scheduleOnRN(onSelect, index);
 	};
 
-	const scrubGesture = Gesture.Pan()
+	const scrubGesture = createHorizontalPan()
 		.withTestId('chart scrub')
 		.enabled(plot !== null)
-		.maxPointers(1)
-		.activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-		.failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
 		.onStart(trackScrub)
 		.onUpdate(trackScrub)
 		.onEnd(() => {
@@ -34,11 +28,9 @@ export default function ScrubArea({ plot, onSelect, children }) {
 			scrubbedIndex.set(null);
 		});
 
-	const tapGesture = Gesture.Tap()
+	const tapGesture = createStationaryTap()
 		.withTestId('chart tap')
 		.enabled(plot !== null)
-		.maxDistance(TOUCH_SLOP)
-		.maxDuration(MAX_TAP_DURATION_MS)
 		.onEnd((event, isSuccessful) => {
 			'worklet';
 			if (isSuccessful) scheduleOnRN(onSelect, findIntervalIndex(plot, event.x));

@@ -3,6 +3,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { MAX_SCORE } from '@/constants/limits';
 import { useColors } from '@/hooks/useColors';
+import { createLinePath } from '@/lib/chartLayout';
 import { splitSeriesAtGaps } from '@/lib/series';
 
 const HEIGHT = 44;
@@ -22,10 +23,9 @@ export default function Sparkline({ values, width }) {
 
 	const segments = splitSeriesAtGaps(values);
 	const isolatedPoints = segments.filter((points) => points.length === 1).flat();
-	const linePath = segments
-		.filter((points) => points.length > 1)
-		.map((points) => `M${points.map((point) => `${getX(point)} ${getY(point)}`).join('L')}`)
-		.join('');
+	const linePath = createLinePath(
+		segments.map((points) => points.map((point) => ({ x: getX(point), y: getY(point) }))),
+	);
 
 	return (
 		<View aria-hidden>

@@ -1,8 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
-
-import { AlertDialog } from '@/components/ui/alert-dialog';
-import { Button } from '@/components/ui/button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { useDateFormatter } from '@/context/DateProvider';
 import { useDayEntryActions, useDayEntryValue } from '@/hooks/useDayEntry';
 import { formatCount, formatList } from '@/lib/text';
@@ -19,42 +15,20 @@ function describeContents({ scores, note, period, factorIds }) {
 	);
 }
 
-function ClearDayDialog({ date, onClose }) {
+export default function ClearDayButton({ date }) {
 	const { formatDateWithWeekday } = useDateFormatter();
 	const { clearDay } = useDayEntryActions(date);
 	const contents = useDayEntryValue(date, (dayEntry) => dayEntry && describeContents(dayEntry));
 
-	function handleConfirm() {
-		onClose();
-		clearDay();
-	}
-
+	if (contents === null) return null;
 	return (
-		<AlertDialog
-			title="Clear this day?"
-			description={`This removes ${contents} for ${formatDateWithWeekday(date)}. It can’t be undone.`}
-			confirmLabel="Clear day"
-			cancelLabel="Keep it"
-			onConfirm={handleConfirm}
-			onCancel={onClose}
+		<DeleteButton
+			label="Clear day"
+			dialogTitle="Clear this day?"
+			describeLoss={() =>
+				`This removes ${contents} for ${formatDateWithWeekday(date)}. It can’t be undone.`
+			}
+			onDelete={clearDay}
 		/>
-	);
-}
-
-export default function ClearDayButton({ date }) {
-	const hasEntry = useDayEntryValue(date, (dayEntry) => dayEntry !== null);
-	const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-	if (!hasEntry) return null;
-	return (
-		<>
-			<Button
-				variant="destructiveLink"
-				icon={Trash2}
-				label="Clear day"
-				onPress={() => setIsDialogOpen(true)}
-			/>
-			{isDialogOpen && <ClearDayDialog date={date} onClose={() => setIsDialogOpen(false)} />}
-		</>
 	);
 }

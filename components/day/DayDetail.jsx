@@ -56,7 +56,7 @@ export default function DayDetail({ date }) {
 				<Notice
 					icon={Globe}
 					title="This day is still ahead where you are"
-					message="It was logged in another time zone. You can change it once the date comes round."
+					message="It was logged in another time zone. You can change it once that day arrives."
 				/>
 			)}
 			<DayEditor key={date} date={date} isToday={date === today} isReadOnly={isFuture} />

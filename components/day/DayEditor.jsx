@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 
 import DayEventList from '@/components/events/DayEventList';
-import BleedingNotice from '@/components/periods/BleedingNotice';
+import DayBleedingNotice from '@/components/periods/DayBleedingNotice';
 import { Card, RowCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useDayCatalog } from '@/hooks/useDayCatalog';
 import { useIsDayUnreadable } from '@/hooks/useDayEntry';
 import { hasScore } from '@/lib/dayEntries';
@@ -48,18 +49,21 @@ export default function DayEditor({
 					{symptoms.map((symptom) => (
 						<ScoreRow key={symptom.id} symptom={symptom} {...dayProps} />
 					))}
+					<Text variant="caption" tone="muted" className="py-2.5 text-center">
+						0 is none, and 10 is the worst
+					</Text>
 				</RowCard>
 			) : (
 				<Card className="p-0">
 					<EmptyState
 						title="No symptoms to score"
 						message="Pick the ones you’d like to follow and they’ll appear here."
-						action={{ label: 'Choose symptoms', onPress: () => router.push('/more/symptoms') }}
+						action={{ label: 'Choose symptoms', onPress: () => router.navigate('/more/symptoms') }}
 					/>
 				</Card>
 			)}
 			<PeriodCard {...dayProps} />
-			<BleedingNotice date={date} />
+			<DayBleedingNotice date={date} />
 			<NoteCard {...dayProps} onActivity={onNoteActivity} onBlur={onNoteBlur} />
 			<FactorChips date={date} isReadOnly={isReadOnly} />
 		</>

@@ -46,7 +46,7 @@ export default function FactorChips({ date, isReadOnly }) {
 					size="small"
 					label="Edit"
 					aria-label="Edit triggers and habits"
-					onPress={() => router.push('/more/factors')}
+					onPress={() => router.navigate('/more/factors')}
 				/>
 			</View>
 			<ChipGroup>

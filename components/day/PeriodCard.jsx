@@ -1,4 +1,5 @@
 import Droplet from 'lucide-react-native/icons/droplet';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RowCard } from '@/components/ui/card';
@@ -12,6 +13,13 @@ export default function PeriodCard({ date, isToday, isReadOnly }) {
 	const { setPeriod } = useDayEntryActions(date);
 	const isPeriodDay = useDayEntryValue(date, (dayEntry) => dayEntry?.period ?? false);
 	const flow = useDayEntryValue(date, (dayEntry) => dayEntry?.flow);
+	// Turning the period off removes the flow, which a mistaken tap must not lose.
+	const [removedFlow, setRemovedFlow] = useState();
+
+	function handleToggle(isChecked) {
+		setPeriod(isChecked, removedFlow);
+		setRemovedFlow(flow);
+	}
 
 	return (
 		<RowCard>
@@ -21,7 +29,7 @@ export default function PeriodCard({ date, isToday, isReadOnly }) {
 				title={isToday ? 'Period today' : 'Period on this day'}
 				isChecked={isPeriodDay}
 				disabled={isReadOnly}
-				onChange={setPeriod}
+				onChange={handleToggle}
 			/>
 			{isPeriodDay && (
 				<View className="gap-2 pb-4 pt-3">

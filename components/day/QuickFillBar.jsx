@@ -36,6 +36,8 @@ export default function QuickFillBar({ date, isToday }) {
 
 	return (
 		<NonShrinkingView className="flex-row flex-wrap content-stretch gap-2">
+			{/* Narrow and first, so that the second tap of a double tap rarely lands on it. */}
+			{canUndo && <FillButton icon={Undo2} label="Undo" className="gap-1.5" onPress={undoFill} />}
 			{!canSetZeros && (
 				<View className="min-h-11 shrink grow flex-row items-center justify-center gap-2 rounded-[27px] bg-accent px-3">
 					<Icon as={CircleCheck} colorName="primary" size={18} />
@@ -44,7 +46,6 @@ export default function QuickFillBar({ date, isToday }) {
 					</Text>
 				</View>
 			)}
-			{canUndo && <FillButton icon={Undo2} label="Undo" onPress={undoFill} />}
 			{canCopy && !canUndo && (
 				<FillButton
 					icon={Copy}

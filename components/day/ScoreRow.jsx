@@ -25,7 +25,8 @@ function describeScore({ symptom, score, previousScore, isToday }) {
 	return [
 		!symptom.active && 'Inactive',
 		score === null ? 'Not logged' : SCORE_BANDS[getScoreBand(score)].label,
-		previousScore !== null && `${isToday ? 'yesterday' : 'day before'} ${previousScore}`,
+		previousScore !== null &&
+			(isToday ? `yesterday ${previousScore}` : `${previousScore} the day before`),
 	]
 		.filter(Boolean)
 		.join(' · ');

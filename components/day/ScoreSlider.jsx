@@ -4,14 +4,11 @@ import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AdjustableView } from '@/components/ui/adjustable-view';
+import { createHorizontalPan, createStationaryTap } from '@/components/ui/gestures';
 import { MAX_SCORE, MIN_SCORE } from '@/constants/limits';
 
 import ScoreTrack, { TRACK_INSET } from './ScoreTrack';
 
-/** A touch that moves this far is a drag if horizontal, and a scroll if vertical. */
-const TOUCH_SLOP = 8;
-/** A slow press is still a tap. */
-const MAX_TAP_DURATION_MS = 3000;
 const SPRING_CONFIG = { duration: 160, dampingRatio: 1 };
 
 function clampScore(score) {
@@ -59,12 +56,9 @@ export default function ScoreSlider({
 		scheduleOnRN(onPreview, nextScore);
 	};
 
-	const dragGesture = Gesture.Pan()
+	const dragGesture = createHorizontalPan()
 		.withTestId(`${label} drag`)
 		.enabled(isTouchEnabled)
-		.maxPointers(1)
-		.activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-		.failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
 		.onStart(trackDrag)
 		.onUpdate(trackDrag)
 		.onEnd(() => {
@@ -74,11 +68,9 @@ export default function ScoreSlider({
 			scheduleOnRN(onCommit, finalScore);
 		});
 
-	const tapGesture = Gesture.Tap()
+	const tapGesture = createStationaryTap()
 		.withTestId(`${label} tap`)
 		.enabled(isTouchEnabled)
-		.maxDistance(TOUCH_SLOP)
-		.maxDuration(MAX_TAP_DURATION_MS)
 		.onEnd((event, isSuccessful) => {
 			'worklet';
 			if (isSuccessful) scheduleOnRN(onCommit, convertOffsetToScore(event.x, trackWidth));

@@ -2,9 +2,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MAX_SCORE } from '@/constants/limits';
-import { SCORE_BANDS } from '@/constants/scoreBands';
 import { useColors } from '@/hooks/useColors';
-import { getScoreBand } from '@/lib/scores';
+import { getScoreColorName } from '@/lib/scores';
 
 /** The distance from each end of the track to the center of its outermost step. */
 export const TRACK_INSET = 16;
@@ -23,7 +22,7 @@ const getStepOffset = (step) => `${(step / MAX_SCORE) * 100}%`;
 export default function ScoreTrack({ score, previousScore, position }) {
 	const colors = useColors();
 	const isSet = score !== null;
-	const bandColor = isSet ? colors[SCORE_BANDS[getScoreBand(score)].colorName] : undefined;
+	const bandColor = isSet ? colors[getScoreColorName(score)] : undefined;
 	const getMarkColor = (step) => (isSet && step <= score ? colors.card : colors.mutedForeground);
 	const fillStyle = useAnimatedStyle(() => ({ width: `${(position.get() / MAX_SCORE) * 100}%` }));
 	const thumbStyle = useAnimatedStyle(() => ({ left: `${(position.get() / MAX_SCORE) * 100}%` }));

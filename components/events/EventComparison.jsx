@@ -3,9 +3,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useDateFormatter, useToday } from '@/context/DateProvider';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useDayEntries } from '@/hooks/useJournalRange';
-import { compareSymptoms, COMPARISON_WEEK_COUNT, getComparisonRange } from '@/lib/eventComparison';
+import { useEventComparisons } from '@/hooks/useEventComparisons';
+import { COMPARISON_WEEK_COUNT, getComparisonRange } from '@/lib/eventComparison';
 
 import SymptomComparison from './SymptomComparison';
 
@@ -14,9 +13,7 @@ export default function EventComparison({ eventDate }) {
 	const today = useToday();
 	const { formatDate } = useDateFormatter();
 	const range = getComparisonRange(eventDate, today);
-	const dayEntries = useDayEntries(range);
-	const symptoms = useCatalog('symptoms');
-	const comparisons = compareSymptoms({ dayEntries, symptoms, eventDate, today });
+	const comparisons = useEventComparisons(eventDate);
 
 	if (comparisons.length === 0) {
 		return (
@@ -32,7 +29,7 @@ export default function EventComparison({ eventDate }) {
 		<>
 			<SectionTitle title="Before and since" />
 			<Text variant="secondary" tone="muted" className="px-1">
-				Your average scores in the {COMPARISON_WEEK_COUNT} weeks before, and from that day to{' '}
+				Your average scores for up to {COMPARISON_WEEK_COUNT} weeks before, and from that day to{' '}
 				{endText}. This shows what you logged, not what caused it.
 			</Text>
 			<RowCard>

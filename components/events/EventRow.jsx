@@ -9,7 +9,7 @@ export default function EventRow({ event, ...props }) {
 		<PressableRow
 			icon={Signpost}
 			title={event.title}
-			onPress={() => router.push({ pathname: '/more/events/[id]', params: { id: event.id } })}
+			onPress={() => router.navigate({ pathname: '/more/events/[id]', params: { id: event.id } })}
 			{...props}
 		/>
 	);

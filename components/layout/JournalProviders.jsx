@@ -2,6 +2,7 @@ import { AppLockProvider } from '@/context/AppLockProvider';
 import { DateProvider } from '@/context/DateProvider';
 import { OverlayProvider } from '@/context/OverlayProvider';
 import { QueryProvider } from '@/context/QueryProvider';
+import { ReminderProvider } from '@/context/ReminderProvider';
 import { RepositoriesProvider } from '@/context/RepositoriesProvider';
 
 /** Opens the journal, and provides everything that the screens share. */
@@ -11,7 +12,9 @@ export default function JournalProviders({ newerVersionFallback, children }) {
 			<DateProvider>
 				<QueryProvider>
 					<AppLockProvider>
-						<OverlayProvider>{children}</OverlayProvider>
+						<ReminderProvider>
+							<OverlayProvider>{children}</OverlayProvider>
+						</ReminderProvider>
 					</AppLockProvider>
 				</QueryProvider>
 			</DateProvider>

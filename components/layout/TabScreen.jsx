@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -10,11 +10,18 @@ import Screen from './Screen';
 /** The actions wrap below the title only when it would get less than this, at normal text size. */
 const MIN_TITLE_WIDTH = 136;
 
-/** The root screen of a tab: a large title, with `subtitle` above it, that scrolls with the cards. */
-export default function TabScreen({ title, subtitle, actions, children }) {
+/**
+ * The root screen of a tab: a large title, with `subtitle` above it, that scrolls with the cards.
+ * A tab keeps its scroll position, until `scrollResetKey` changes.
+ */
+export default function TabScreen({ title, subtitle, actions, scrollResetKey, children }) {
 	const scrollViewRef = useRef(null);
 	const { fontScale } = useWindowDimensions();
 	useScrollToTop(scrollViewRef);
+
+	useEffect(() => {
+		scrollViewRef.current.scrollTo({ y: 0, animated: false });
+	}, [scrollResetKey]);
 
 	return (
 		<Screen>

@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/text';
 
 function describeHighestSymptom({ meanScore, scoredDayCount }) {
 	const dayCountText = formatCount(scoredDayCount, 'day');
-	return `Your highest symptom · ${formatMeanScore(meanScore)} over ${dayCountText}`;
+	return `Scored highest · ${formatMeanScore(meanScore)} over ${dayCountText}`;
 }
 
 /** What can be said without a pattern. Either fact may be null. */
@@ -33,7 +33,7 @@ export default function Highlights({ highestSymptom, easiestDay }) {
 					icon={Sun}
 					title={formatDateWithWeekday(easiestDay.date)}
 					subtitle={`Your easiest day · average ${formatMeanScore(easiestDay.meanScore)}`}
-					onPress={() => router.push(`/day/${easiestDay.date}`)}
+					onPress={() => router.navigate(`/day/${easiestDay.date}`)}
 				/>
 			)}
 		</RowCard>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { BarList } from '@/components/ui/bar';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -15,7 +17,9 @@ function createBar({ label, meanScore, dayCount }, colorName) {
 }
 
 /** @param {{ card: import('@/lib/patternCards').PatternCard }} props */
-export default function PatternCard({ card: { sentence, inactiveLabel, baseline, exposed } }) {
+export default function PatternCard({
+	card: { sentence, scope, inactiveLabel, baseline, exposed },
+}) {
 	return (
 		<Card className="gap-2.5">
 			<Text weight="semibold">{sentence}</Text>
@@ -28,9 +32,16 @@ export default function PatternCard({ card: { sentence, inactiveLabel, baseline,
 				bars={[createBar(baseline, 'mutedForeground'), createBar(exposed, 'primary')]}
 				maxValue={MAX_SCORE}
 			/>
-			<Text variant="caption" tone="muted">
-				This shows what you logged, not what caused it.
-			</Text>
+			<View>
+				{scope !== null && (
+					<Text variant="caption" tone="muted">
+						{scope}
+					</Text>
+				)}
+				<Text variant="caption" tone="muted">
+					This shows what you logged, not what caused it.
+				</Text>
+			</View>
 		</Card>
 	);
 }

@@ -67,7 +67,7 @@ export default function PatternSection() {
 		<>
 			<SectionTitle title="Patterns in your journal" />
 			<Text variant="caption" tone="muted" className="-mt-2.5 px-1">
-				From the last {PATTERN_WEEK_COUNT} weeks, whatever the chart shows.
+				Based on your last {PATTERN_WEEK_COUNT} weeks.
 			</Text>
 			<PatternResults />
 		</>

@@ -20,7 +20,7 @@ function describePastPeriod({ date, daysSince }, today, formatDate) {
 	return {
 		figure: formatNumber(daysSince),
 		label: `${pluralizeNoun(daysSince, 'day')} since your last period`,
-		detail: daysSince === 1 ? 'The last day you logged was yesterday' : endText,
+		detail: daysSince === 1 ? 'Your last period day was yesterday' : endText,
 	};
 }
 

@@ -6,13 +6,13 @@ import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useDateFormatter, useToday } from '@/context/DateProvider';
 import { useDayEntryActions, useDayEntryValue } from '@/hooks/useDayEntry';
-import { useToast } from '@/hooks/useToast';
+import { useShowToast } from '@/hooks/useShowToast';
 
 /** One day of an expanded run. A future-dated day, left by a time-zone change, is read-only. */
 export default function PeriodDayRow({ date }) {
 	const isReadOnly = date > useToday();
 	const { formatShortDate, formatDateWithWeekday } = useDateFormatter();
-	const showToast = useToast();
+	const showToast = useShowToast();
 	const { setPeriod } = useDayEntryActions(date);
 	const flow = useDayEntryValue(date, (dayEntry) => dayEntry?.flow);
 	const dateText = formatDateWithWeekday(date);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { FieldError, TextInput } from '@/components/ui/text-field';
-import { MAX_QUERY_LENGTH } from '@/lib/noteSearch';
+import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import { truncateInsertion } from '@/lib/text';
 
 const TRUNCATION_MESSAGE = `A search holds ${MAX_QUERY_LENGTH} characters, so the rest wasn’t added.`;

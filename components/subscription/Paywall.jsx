@@ -65,7 +65,7 @@ export default function Paywall({ isReturning, isUnconfirmed, storeActions }) {
 					) : (
 						<OffersStatus hasFailed={hasFailed} onRetry={retryStoreCalls} />
 					)}
-					<PaywallLinks storeActions={storeActions} canDeleteData={isReturning} />
+					<PaywallLinks storeActions={storeActions} />
 				</View>
 			</ScrollBody>
 		</Screen>

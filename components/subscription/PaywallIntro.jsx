@@ -33,7 +33,7 @@ export default function PaywallIntro({ isReturning, isUnconfirmed, isCompact }) 
 	return (
 		<View className="gap-2 px-1">
 			<Text role="heading" variant={isCompact ? 'heading' : 'title'}>
-				{isReturning ? 'Your journal is kept' : 'See your patterns, privately'}
+				{isReturning ? 'Your journal is still here' : 'See your patterns, privately'}
 			</Text>
 			{isReturning ? (
 				<Text variant="secondary" tone="muted">

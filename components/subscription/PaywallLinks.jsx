@@ -16,7 +16,7 @@ function LinkButton(props) {
 }
 
 /** Everything that stays reachable without a subscription. */
-export default function PaywallLinks({ storeActions, canDeleteData }) {
+export default function PaywallLinks({ storeActions }) {
 	const { restorePurchases, isPurchasing, isRestoring } = storeActions;
 	const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
@@ -33,13 +33,7 @@ export default function PaywallLinks({ storeActions, canDeleteData }) {
 					<LinkButton key={href} label={label} onPress={() => router.navigate(href)} />
 				))}
 			</View>
-			{canDeleteData && (
-				<LinkButton
-					variant="destructiveLink"
-					label="Delete all data"
-					onPress={() => setIsDeleteDialogOpen(true)}
-				/>
-			)}
+			<LinkButton label="Delete all data" onPress={() => setIsDeleteDialogOpen(true)} />
 			{isDeleteDialogOpen && <DeleteAllDataDialog onClose={() => setIsDeleteDialogOpen(false)} />}
 		</View>
 	);

@@ -32,7 +32,7 @@ export default function ChartEventList({ events }) {
 					key={id}
 					role="button"
 					aria-label={`${title}, ${formatDate(date)}`}
-					onPress={() => router.push(`/more/events/${id}`)}
+					onPress={() => router.navigate(`/more/events/${id}`)}
 					className="min-h-11 flex-row items-center gap-2.5 py-1.5 active:opacity-60"
 				>
 					<NumberBadge text={hiddenCount + index + 1} />

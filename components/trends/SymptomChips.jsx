@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import SeriesSwatch from '@/components/charts/SeriesSwatch';
 import { Chip } from '@/components/ui/chip';
 import { MAX_SERIES_COUNT, SERIES_STYLES } from '@/constants/trendSeries';
-import { useToast } from '@/hooks/useToast';
+import { useShowToast } from '@/hooks/useShowToast';
 import { formatItemLabel } from '@/lib/catalogItems';
 
 /**
@@ -13,7 +13,7 @@ import { formatItemLabel } from '@/lib/catalogItems';
  */
 export default function SymptomChips({ symptoms, selection }) {
 	const { styleSlots, selectedIds, selectIds } = selection;
-	const showToast = useToast();
+	const showToast = useShowToast();
 	const [leadingIds] = useState(() => styleSlots.filter((id) => id !== null));
 	const orderedSymptoms = [
 		...leadingIds.flatMap((leadingId) => symptoms.filter(({ id }) => id === leadingId)),

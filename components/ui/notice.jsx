@@ -5,12 +5,12 @@ import { Card } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
 
-const ICON_COLOR_NAMES = { accent: 'primary', period: 'period', destructive: 'destructive' };
+const ICON_COLOR_NAMES = { accent: 'primary', destructive: 'destructive' };
 
 /**
  * A message that stays until its cause is gone.
  *
- * @param {{ tone?: 'accent' | 'period' | 'destructive', action?: { label: string, onPress: () => void } }} props
+ * @param {{ tone?: 'accent' | 'destructive', action?: { label: string, onPress: () => void } }} props
  */
 export function Notice({ icon, title, message, tone = 'accent', action }) {
 	return (

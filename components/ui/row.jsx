@@ -5,6 +5,7 @@ import { Icon, IconTile } from './icon';
 import { Text } from './text';
 
 const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 py-2.5';
+const CHEVRON = <Icon as={ChevronRight} colorName="mutedForeground" size={20} />;
 
 function RowContent({ icon, iconTone, title, titleTone, subtitle, value, children }) {
 	return (
@@ -52,7 +53,7 @@ export function PressableRow({
 	titleTone,
 	subtitle,
 	value,
-	children = <Icon as={ChevronRight} colorName="mutedForeground" size={20} />,
+	children = CHEVRON,
 	...props
 }) {
 	return (

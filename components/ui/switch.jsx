@@ -9,7 +9,7 @@ import { PressableRow } from './row';
 const THUMB_TRAVEL = 20;
 
 /** The graphic of a switch. The pressable around it carries the role and the state. */
-export function SwitchIndicator({ isChecked }) {
+function SwitchIndicator({ isChecked }) {
 	const thumbStyle = useAnimatedStyle(() => ({
 		transform: [{ translateX: withTiming(isChecked ? THUMB_TRAVEL : 0, { duration: 160 }) }],
 	}));

@@ -43,7 +43,7 @@ function ToastCard({ isVisible, text1: message, props: { tone, action }, hide })
 
 const TOAST_CONFIG = { message: (params) => <ToastCard {...params} /> };
 
-/** Draws the toasts of `useToast`. */
+/** Draws the toasts of `useShowToast`. */
 export function ToastHost() {
 	const { top, bottom } = useSafeAreaInsets();
 	return (

@@ -5,11 +5,10 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { MAX_SCORE } from '@/constants/limits';
-import { SCORE_BANDS } from '@/constants/scoreBands';
 import { useDateFormatter, useToday } from '@/context/DateProvider';
 import { useColors } from '@/hooks/useColors';
 import { cn } from '@/lib/classNames';
-import { getScoreBand } from '@/lib/scores';
+import { getScoreColorName } from '@/lib/scores';
 import { describeWeekDay } from '@/lib/weekText';
 
 const TRACK_HEIGHT = 96;
@@ -19,7 +18,7 @@ const MIN_FILL_HEIGHT = 24;
 const MAX_SHORT_NAME_FONT_SCALE = 1.25;
 
 function ScoreFill({ meanScore }) {
-	const backgroundColor = useColors()[SCORE_BANDS[getScoreBand(meanScore)].colorName];
+	const backgroundColor = useColors()[getScoreColorName(meanScore)];
 	const height = MIN_FILL_HEIGHT + ((TRACK_HEIGHT - MIN_FILL_HEIGHT) * meanScore) / MAX_SCORE;
 	return <View className="w-6 rounded-full" style={{ height, backgroundColor }} />;
 }
@@ -37,7 +36,7 @@ function DayColumn({ day }) {
 			role="button"
 			aria-label={`${formatDateWithWeekday(date)}, ${describeWeekDay(day)}`}
 			disabled={isDisabled}
-			onPress={() => router.push(`/day/${date}`)}
+			onPress={() => router.navigate(`/day/${date}`)}
 			className={cn('flex-1 items-center gap-1 active:opacity-60', isDisabled && 'opacity-40')}
 		>
 			<View

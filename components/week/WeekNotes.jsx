@@ -22,7 +22,7 @@ export default function WeekNotes({ notes }) {
 						key={date}
 						role="button"
 						aria-label={`${formatWeekday(date)}’s note: ${note}`}
-						onPress={() => router.push(`/day/${date}`)}
+						onPress={() => router.navigate(`/day/${date}`)}
 						className="flex-row items-center gap-3 py-3 active:opacity-60"
 					>
 						<View className="flex-1 gap-0.5">

@@ -9,8 +9,7 @@ import { Bar } from '@/components/ui/bar';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { MAX_SCORE } from '@/constants/limits';
-import { SCORE_BANDS } from '@/constants/scoreBands';
-import { formatMeanScore, getScoreBand } from '@/lib/scores';
+import { formatMeanScore, getScoreColorName } from '@/lib/scores';
 import { formatCount } from '@/lib/text';
 import { describeWeekChange } from '@/lib/weekText';
 
@@ -56,7 +55,7 @@ export default function WeekSymptomRow({ rankedSymptom, isCurrentWeek }) {
 				<Text variant="heading">{meanText}</Text>
 				<Bar
 					fraction={meanScore / MAX_SCORE}
-					colorName={SCORE_BANDS[getScoreBand(meanScore)].colorName}
+					colorName={getScoreColorName(meanScore)}
 					className="w-12 bg-muted"
 				/>
 			</View>

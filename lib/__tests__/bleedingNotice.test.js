@@ -1,5 +1,8 @@
-import { findBleedingNotice } from '@/lib/bleedingNotice';
+import * as fc from 'fast-check';
+
+import { findBleedingNotice, listRunWithPreviousDate } from '@/lib/bleedingNotice';
 import { addDays } from '@/lib/dates';
+import { assertProperty } from '@/test/assertProperty';
 
 const TODAY = '2027-01-14';
 const getPastDate = (dayCount) => addDays(TODAY, -dayCount);
@@ -60,4 +63,30 @@ test('dismissing the latest run does not bring up an older one', () => {
 
 test('dismissing one run does not dismiss a later one', () => {
 	expect(findNotice(TWO_GAPS, { dismissedDates: ['2024-01-01'] })).not.toBeNull();
+});
+
+test('the days near a date give the same note as the whole history', () => {
+	const today = '2027-01-14';
+	const offsetsArbitrary = fc.uniqueArray(
+		fc.constantFrom(0, 1, 2, 4, 364, 365, 366, 367, 368, 733),
+		{ minLength: 1 },
+	);
+	assertProperty(
+		fc.property(offsetsArbitrary, fc.constantFrom('peri', 'post'), (offsets, stage) => {
+			const periodDates = offsets.map((offset) => addDays(today, -offset)).sort();
+			for (const date of periodDates) {
+				const options = {
+					journalStartDate: periodDates[0],
+					stage,
+					today,
+					dismissedDates: [],
+					date,
+				};
+				const nearbyDates = listRunWithPreviousDate(date, (day) => periodDates.includes(day));
+				expect(findBleedingNotice({ ...options, periodDates: nearbyDates })).toEqual(
+					findBleedingNotice({ ...options, periodDates }),
+				);
+			}
+		}),
+	);
 });

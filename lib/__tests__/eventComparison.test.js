@@ -54,31 +54,17 @@ test('symptoms are ranked by their mean and not by their change', () => {
 });
 
 test.each([
-	[
-		[
-			[-1, { fatigue: 7 }],
-			[1, { fatigue: 4 }],
-		],
-		'3.0 lower',
-	],
-	[
-		[
-			[-1, { fatigue: 0 }],
-			[1, { fatigue: 2 }],
-		],
-		'2.0 higher',
-	],
-	[
-		[
-			[-1, { fatigue: 4 }],
-			[1, { fatigue: 4 }],
-		],
-		'Same as before',
-	],
-	[[[1, { fatigue: 4 }]], 'No scores before'],
-	[[[-1, { fatigue: 4 }]], 'No scores since'],
-])('the scores %j are described as %s', (scoresByOffset, expectedText) => {
-	expect(describeComparison(compareScores(scoresByOffset)[0])).toBe(expectedText);
+	[[7, 7], [4, 7], '3.0 lower'],
+	[[0, 7], [2, 30], '2.0 higher'],
+	[[4, 7], [4, 7], 'Same as before'],
+	[[4, 30], [9, 6], 'Too few days to compare'],
+	[[null, 0], [4, 1], 'No scores before'],
+	[[4, 1], [null, 0], 'No scores since'],
+])('a mean and day count of %j before and %j since read %s', (before, since, expectedText) => {
+	const createSide = ([meanScore, scoredDayCount]) => ({ meanScore, scoredDayCount });
+	expect(describeComparison({ before: createSide(before), since: createSide(since) })).toBe(
+		expectedText,
+	);
 });
 
 test('the range never passes today or 24 weeks', () => {

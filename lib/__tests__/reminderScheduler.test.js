@@ -12,7 +12,7 @@ function createSettings() {
 const changeArbitrary = fc.oneof(
 	fc.tuple(fc.constant('setEnabled'), fc.boolean()),
 	fc.tuple(fc.constant('setTime'), fc.constantFrom('00:00', '07:30', '21:00')),
-	fc.tuple(fc.constant('synchronize')),
+	fc.tuple(fc.constant('synchronizeReminder')),
 );
 
 test('rapid changes end with the last settings applied, however the calls interleave', () =>
@@ -50,7 +50,7 @@ test('a foreground during the permission prompt does not turn the reminder off',
 		settings: createSettings(),
 	});
 	scheduler.setEnabled(true);
-	const synchronization = scheduler.synchronize();
+	const synchronization = scheduler.synchronizeReminder();
 	await new Promise((resolve) => setTimeout(resolve));
 
 	reminder.setPermissionAnswer('granted');

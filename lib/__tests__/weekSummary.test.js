@@ -7,7 +7,7 @@ const TODAY = '2027-01-14';
 const createEntries = (scores) =>
 	scores.map((score, index) => ({ date: `2027-01-1${index + 1}`, note: '', scores: { a: score } }));
 
-const summarize = (options) =>
+const summarizeTestWeek = (options) =>
 	summarizeWeek({
 		weekStart: '2027-01-11',
 		dayEntries: [],
@@ -29,7 +29,7 @@ test('a Sunday resolves to the Monday before it', () => {
 });
 
 test('the change is the difference between the rounded means', () => {
-	const { rankedSymptoms } = summarize({
+	const { rankedSymptoms } = summarizeTestWeek({
 		dayEntries: createEntries([4, 5, 5]),
 		previousDayEntries: createEntries([4, 4, 5]),
 	});
@@ -44,7 +44,7 @@ test.each([
 	[[40, 40, 40], 2],
 ])('sessions of %p seconds total %p minutes', (durations, expectedMinutes) => {
 	const relaxSessions = durations.map((durationSec) => ({ durationSec }));
-	expect(summarize({ relaxSessions }).relaxMinutes).toBe(expectedMinutes);
+	expect(summarizeTestWeek({ relaxSessions }).relaxMinutes).toBe(expectedMinutes);
 });
 
 test.each([

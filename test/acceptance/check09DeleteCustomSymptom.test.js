@@ -16,7 +16,7 @@ test('deleting "Itchy skin" removes the symptom and its 3 scores', async () => {
 
 	await press('Edit Itchy skin');
 	await press('Delete symptom');
-	expect(screen.getByText(/its 3 scores/)).toBeOnTheScreen();
+	expect(screen.getByText(/deletes 3 scores/)).toBeOnTheScreen();
 	await press('Delete symptom');
 
 	expect(screen.queryByText('Itchy skin')).toBeNull();

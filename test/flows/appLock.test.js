@@ -43,12 +43,19 @@ describe('the setting', () => {
 		expect(appLock.promptMessages).toEqual([]);
 	});
 
-	test('turns on after authentication, and hides the app switcher’s preview', async () => {
-		const { appLock } = await renderApp({ initialUrl: SETTINGS_URL });
+	test('turns on after authentication', async () => {
+		await renderApp({ initialUrl: SETTINGS_URL });
 
 		await press('App lock', 'switch');
 
 		expect(getLockSwitch()).toBeChecked();
+	});
+
+	test('hides the app switcher’s preview once it is on', async () => {
+		const { appLock } = await renderApp({ initialUrl: SETTINGS_URL });
+
+		await press('App lock', 'switch');
+
 		expect(appLock.isPreviewHidden()).toBe(true);
 	});
 

@@ -61,11 +61,24 @@ describe('the summary', () => {
 		).toBeOnTheScreen();
 	});
 
+	test('a treatment from before the range keeps its comparison', async () => {
+		await openSummary({
+			timelineEvents: [{ id: 'gel', date: '2024-03-01', title: 'Started gel' }],
+			dayEntries: [createScoredDay('2024-02-01', 8), createScoredDay('2024-04-01', 3)],
+		});
+		expect(screen.getByLabelText(/8.0 over 1 day before, 3.0 over 1 day since/)).toBeOnTheScreen();
+	});
+
+	test('a journal younger than the range says when it began', async () => {
+		await openSummary({ settings: { setupStartDate: YESTERDAY } });
+		expect(screen.getByText('This journal began on 13 January')).toBeOnTheScreen();
+	});
+
 	test('a treatment from before the range opens its page', async () => {
 		await openSummary({
 			timelineEvents: [{ id: 'gel', date: '2024-03-01', title: 'Started gel' }],
 		});
-		await press('Started gel, Earlier, on 1 March 2024');
+		await press('Started gel, 1 March 2024');
 		expect(screen).toHavePathname('/more/events/gel');
 	});
 

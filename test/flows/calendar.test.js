@@ -130,9 +130,14 @@ describe('figures', () => {
 		expect(screen.getByText(/^Nothing logged. Tap a day/)).toBeOnTheScreen();
 	});
 
-	test('the Period log row counts the days and opens the log', async () => {
+	test('the Period log row counts the days', async () => {
 		await openCalendar({ dayEntries: [{ date: '2027-01-09', period: true }] });
-		await press('Period log, 5 days since your last period');
+		expect(getButton('Period log, 5 days since your last period')).toBeOnTheScreen();
+	});
+
+	test('the Period log row opens the log', async () => {
+		await openCalendar();
+		await press(/^Period log/);
 		expect(screen).toHavePathname('/more/periods');
 	});
 });

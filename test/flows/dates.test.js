@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { createFakeDevice } from '@/dev/fakeDevice';
 import { resumeApp, setAppState } from '@/test/appState';
@@ -122,4 +123,11 @@ describe('after 27 May is logged in Auckland and the phone moves to Honolulu', (
 		expect(screen.getByText('That day hasn’t started yet where you are.')).toBeOnTheScreen();
 		expect(readStoredDay(services, '2026-05-27').scores).toEqual({ 'hot-flashes': 1 });
 	});
+});
+
+test('Today returns to its top on a new day', async () => {
+	await renderApp({ now: LATE_EVENING });
+	ScrollView.prototype.scrollTo.mockClear();
+	await resumeApp({ now: NEXT_MORNING });
+	expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });

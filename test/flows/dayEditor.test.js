@@ -154,3 +154,10 @@ test('with no active symptom, Today links to the Symptoms Manager', async () => 
 	await press('Choose symptoms');
 	expect(screen).toHavePathname('/more/symptoms');
 });
+
+test('turning the period off and on again keeps its flow', async () => {
+	const services = await renderApp({ dayEntries: [{ date: TODAY, period: true, flow: 'heavy' }] });
+	await press('Period today', 'switch');
+	await press('Period today', 'switch');
+	expect(readStoredDay(services, TODAY).flow).toBe('heavy');
+});

@@ -74,7 +74,7 @@ describe('before there are enough days', () => {
 
 	test('the highest symptom is described', async () => {
 		await openTrends({ dayEntries });
-		expect(screen.getByText('Your highest symptom · 6.5 over 2 days')).toBeOnTheScreen();
+		expect(screen.getByText('Scored highest · 6.5 over 2 days')).toBeOnTheScreen();
 	});
 
 	test('the easiest day opens that day', async () => {

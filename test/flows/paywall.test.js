@@ -198,7 +198,7 @@ describe('after expiry', () => {
 	test('the Paywall says that the journal is kept', async () => {
 		await renderExpiredJournal();
 
-		expect(screen.getByRole('heading', { name: 'Your journal is kept' })).toBeOnTheScreen();
+		expect(screen.getByRole('heading', { name: 'Your journal is still here' })).toBeOnTheScreen();
 	});
 
 	test('subscribing again shows the same journal', async () => {
@@ -219,4 +219,10 @@ describe('after expiry', () => {
 		expect(readStoredDay(services, TODAY)).toBeNull();
 		expect(screen).toHavePathname('/onboarding');
 	});
+});
+
+test('a user who has never subscribed can delete all data', async () => {
+	await renderPaywall();
+
+	expect(screen.getByRole('button', { name: 'Delete all data' })).toBeEnabled();
 });

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createFakeDevice } from '@/dev/fakeDevice';
+import { addDays } from '@/lib/dates';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredDay } from '@/test/storedData';
 import { press } from '@/test/userActions';
@@ -44,7 +45,7 @@ describe('days since the last period', () => {
 
 	test.each([
 		[TODAY, 'Today is a period day. It started today'],
-		[YESTERDAY, '1 day since your last period. The last day you logged was yesterday'],
+		[YESTERDAY, '1 day since your last period. Your last period day was yesterday'],
 		[
 			'2023-11-10',
 			'1,161 days since your last period. It ended on 10 November 2023, 3 years and 2 months ago',
@@ -164,4 +165,9 @@ describe('the note about bleeding', () => {
 		expect(getButton('5 January 2027, 3 days')).toBeOnTheScreen();
 		expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
 	});
+});
+
+test('a long log renders only its first rows', async () => {
+	await openPeriodLog(Array.from({ length: 150 }, (_, index) => addDays(TODAY, -28 * (index + 1))));
+	expect(screen.getAllByRole('button', { expanded: false }).length).toBeLessThan(50);
 });

@@ -40,14 +40,15 @@ describe('scheduling', () => {
 		expect(reminder.scheduledReminders).toEqual([]);
 	});
 
-	test('a new time, a relaunch and a new time zone leave one reminder at the new time', async () => {
+	test('a new time, a relaunch and a new time zone reschedule once, at the new time', async () => {
 		const services = await openSettingsScreen(REMINDER_ON);
 		await press('Time, 20:00');
 		await typeText('Time (HH:mm)', '21:00');
 		await renderApp({ services });
 		services.device.setTimeZone('Pacific/Auckland');
+		const schedule = jest.spyOn(services.reminder, 'schedule');
 		await resumeApp();
-		expect(services.reminder.scheduledReminders).toEqual([{ time: '21:00', text: TEXT }]);
+		expect(schedule.mock.calls).toEqual([['21:00', TEXT]]);
 	});
 
 	test('a launch schedules the reminder without a permission prompt', async () => {

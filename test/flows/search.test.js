@@ -81,7 +81,7 @@ test('a query with no match says so', async () => {
 	expect(screen.getByText('No notes match')).toBeOnTheScreen();
 });
 
-test('clearing the query returns to the invitation', async () => {
+test('clearing the query returns to the empty state', async () => {
 	await searchFor('cafe');
 	await press('Clear search');
 	expect(screen.getByText('Find any day by its note')).toBeOnTheScreen();

@@ -1,9 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { COLOR_SCHEMES } from '@/constants/colors';
 import { createFakeDevice } from '@/dev/fakeDevice';
 import { renderApp } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { press } from '@/test/userActions';
+import { advanceTime, press } from '@/test/userActions';
 
 jest.mock('expo-constants', () => ({
 	...jest.requireActual('expo-constants'),
@@ -25,6 +26,25 @@ test('the appearance is stored', async () => {
 	const services = await openSettings();
 	await press('Dark', 'radio');
 	expect(readStoredValue(services, 'settings').appearance).toBe('dark');
+});
+
+test('the dark appearance recolors the app', async () => {
+	await openSettings();
+	await press('Dark', 'radio');
+	const strokes = screen.root
+		.findAll(({ props }) => !!props.stroke)
+		.map(({ props }) => props.stroke);
+	expect(strokes).toContain(COLOR_SCHEMES.dark.primary);
+});
+
+test('a double tap on Settings opens it once', async () => {
+	await renderApp();
+	const button = screen.getByRole('button', { name: 'Settings' });
+	fireEvent.press(button);
+	fireEvent.press(button);
+	await advanceTime(0);
+	await press('Back');
+	expect(screen).toHavePathname('/');
 });
 
 test('the reminder time follows a 12-hour clock', async () => {

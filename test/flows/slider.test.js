@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { setAppState } from '@/test/appState';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
@@ -61,6 +62,15 @@ test('a vertical swipe that starts on a slider stores nothing', async () => {
 	const services = await renderApp();
 	await scrollFromSlider('Hot flashes', 5);
 	expect(readStoredDay(services, TODAY)).toBeNull();
+});
+
+test('the native recognizers give up a touch that moves 8 points vertically', async () => {
+	await renderApp();
+	expect(getByGestureTestId('Hot flashes drag').config).toMatchObject({
+		failOffsetYStart: -8,
+		failOffsetYEnd: 8,
+	});
+	expect(getByGestureTestId('Hot flashes tap').config).toMatchObject({ maxDist: 8 });
 });
 
 test('a step that the finger stays on ticks once', async () => {

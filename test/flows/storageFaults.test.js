@@ -62,6 +62,13 @@ describe('a failed write', () => {
 	});
 });
 
+test('a full disk shows no error until the user edits something', async () => {
+	const services = await renderApp();
+	services.storage.setDiskFull(true);
+	await renderApp({ services });
+	expect(screen.queryByText(UNSAVED_TITLE)).toBeNull();
+});
+
 describe('an unreadable day', () => {
 	test('is named to the user', async () => {
 		await relaunchWithText(`dayEntries/${TODAY}`, TRUNCATED_TEXT);

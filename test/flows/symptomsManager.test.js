@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredDay, readStoredValue } from '@/test/storedData';
-import { advanceTime, getSlider, press, typeText } from '@/test/userActions';
+import { advanceTime, dragVertically, getSlider, press, typeText } from '@/test/userActions';
 
 const ITCHY_SKIN = { id: 'itchy', name: 'Itchy skin' };
 
@@ -115,7 +115,7 @@ test('the deletion dialog states the number of scores', async () => {
 	});
 	await press('Edit Itchy skin');
 	await press('Delete symptom');
-	expect(screen.getByText(/also deletes its 2 scores/)).toBeOnTheScreen();
+	expect(screen.getByText(/also deletes 2 scores/)).toBeOnTheScreen();
 });
 
 test('cancelling a deletion keeps the symptom', async () => {
@@ -133,4 +133,20 @@ test('the order changes without dragging, and Today follows it', async () => {
 	await press('Done');
 	await press('Back');
 	expect(listSliderNames()).toEqual(['Brain fog', 'Hot flashes']);
+});
+
+test('the order changes by dragging a handle', async () => {
+	await openManager({ activeSymptomIds: ['hot-flashes', 'brain-fog', 'fatigue'] });
+	await press('Change order');
+	await dragVertically('Hot flashes reorder', 140);
+	await press('Done');
+	await press('Back');
+	expect(listSliderNames()).toEqual(['Brain fog', 'Fatigue', 'Hot flashes']);
+});
+
+test('dragging a sheet down closes it', async () => {
+	await openManager();
+	await press('Add a symptom');
+	await dragVertically('sheet-drag', 200);
+	expect(screen.queryByLabelText('Name')).toBeNull();
 });

@@ -16,6 +16,7 @@ export default function TodayScreen() {
 	return (
 		<TabScreen
 			title="Today"
+			scrollResetKey={date}
 			subtitle={formatDateWithWeekday(date)}
 			actions={
 				<>
@@ -24,12 +25,12 @@ export default function TodayScreen() {
 						size="small"
 						icon={Wind}
 						label="Relax"
-						onPress={() => router.push('/relax')}
+						onPress={() => router.navigate('/relax')}
 					/>
 					<IconButton
 						label="Settings"
 						icon={Settings}
-						onPress={() => router.push('/more/settings')}
+						onPress={() => router.navigate('/more/settings')}
 					/>
 				</>
 			}

@@ -11,7 +11,7 @@ export default function MoreScreen() {
 			<RecordLinks />
 			<PreferenceLinks />
 			<Text variant="caption" tone="muted" className="px-6 text-center">
-				Evenday is a wellness journal. It does not diagnose or replace medical advice.
+				Evenday is a wellness journal. It doesn’t diagnose or replace medical advice.
 			</Text>
 		</TabScreen>
 	);

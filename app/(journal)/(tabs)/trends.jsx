@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import TabScreen from '@/components/layout/TabScreen';
 import PatternSection from '@/components/patterns/PatternSection';
 import TrendSection from '@/components/trends/TrendSection';
@@ -7,8 +9,14 @@ import { useTrendRange } from '@/hooks/useTrendOptions';
 
 export default function TrendsScreen() {
 	const [range, selectRange] = useTrendRange();
+	const { symptom: linkedSymptomId } = useLocalSearchParams();
+
 	return (
-		<TabScreen title="Trends" subtitle={range === 'all' ? 'Monthly averages' : 'Weekly averages'}>
+		<TabScreen
+			title="Trends"
+			scrollResetKey={linkedSymptomId}
+			subtitle={range === 'all' ? 'Monthly averages' : 'Weekly averages'}
+		>
 			<SegmentedControl
 				label="Range"
 				options={TREND_RANGE_OPTIONS}

@@ -28,6 +28,7 @@ export default function WeekScreen() {
 		<TabScreen
 			title={formatWeekTitle(weeksAgo)}
 			subtitle={formatWeekDates(weekStart, today, dateFormatter)}
+			scrollResetKey={weekStart}
 			actions={
 				<>
 					<IconButton label="Previous week" icon={ChevronLeft} onPress={() => moveByWeeks(-1)} />

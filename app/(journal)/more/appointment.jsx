@@ -14,8 +14,7 @@ const DEFAULT_WEEK_COUNT = 12;
 
 export default function AppointmentScreen() {
 	const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
-	const { range, dayCount, loggedDayCount, symptomSummaries, periods, treatments, earlierEvents } =
-		useAppointmentSummary(weekCount);
+	const { symptomSummaries, periods, events, ...overview } = useAppointmentSummary(weekCount);
 
 	return (
 		<StackScreen title="Appointment summary">
@@ -25,10 +24,10 @@ export default function AppointmentScreen() {
 				value={weekCount}
 				onChange={setWeekCount}
 			/>
-			<SummaryOverview range={range} dayCount={dayCount} loggedDayCount={loggedDayCount} />
+			<SummaryOverview {...overview} />
 			<SymptomTable symptomSummaries={symptomSummaries} />
 			<PeriodsCard periods={periods} />
-			<TreatmentsCard treatments={treatments} earlierEvents={earlierEvents} />
+			<TreatmentsCard events={events} />
 			<QuestionsCard />
 		</StackScreen>
 	);

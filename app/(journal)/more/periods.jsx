@@ -73,7 +73,7 @@ export default function PeriodsScreen() {
 				}
 			>
 				<LastPeriodCard periodDates={periodDates} />
-				<BleedingNotice />
+				<BleedingNotice periodDates={periodDates} />
 				<CycleLengthsCard periodDates={periodDates} />
 			</StackScreen>
 			{isSheetOpen && (

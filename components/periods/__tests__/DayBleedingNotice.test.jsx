@@ -1,7 +1,8 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
-import BleedingNotice from '@/components/periods/BleedingNotice';
+import DayBleedingNotice from '@/components/periods/DayBleedingNotice';
+import { ColorSchemeProvider } from '@/context/ColorSchemeProvider';
 import { DateProvider } from '@/context/DateProvider';
 import { RepositoriesContext } from '@/context/RepositoriesProvider';
 import { ServicesProvider } from '@/context/ServicesProvider';
@@ -31,9 +32,11 @@ async function renderNotice(date) {
 			<ServicesProvider services={services}>
 				<RepositoriesContext value={journal}>
 					<DateProvider>
-						<Profiler id="notice" onRender={onCommit}>
-							<BleedingNotice date={date} />
-						</Profiler>
+						<ColorSchemeProvider>
+							<Profiler id="notice" onRender={onCommit}>
+								<DayBleedingNotice date={date} />
+							</Profiler>
+						</ColorSchemeProvider>
 					</DateProvider>
 				</RepositoriesContext>
 			</ServicesProvider>
@@ -49,7 +52,7 @@ test('it appears once its date becomes a period day in a qualifying run', async 
 	expect(screen.getByText(NOTICE_TEXT)).toBeOnTheScreen();
 });
 
-test('it stays away from a period day outside the qualifying run', async () => {
+test('it is not rendered for a period day outside the qualifying run', async () => {
 	const { dayEntries } = await renderNotice(OLD_PERIOD_DATE);
 	await act(async () => dayEntries.setPeriod(TODAY, true));
 	expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
@@ -64,6 +67,13 @@ test('it scans the history for a period day only after the first commit', async 
 	const { getAllKeys, onCommit } = await renderNotice(OLD_PERIOD_DATE);
 	expect(onCommit).toHaveNthReturnedWith(1, { hasScannedHistory: false });
 	expect(getAllKeys).toHaveBeenCalled();
+});
+
+test('it does not scan the history for a period that follows another within a year', async () => {
+	const { dayEntries, getAllKeys } = await renderNotice(TODAY);
+	await act(async () => dayEntries.setPeriod('2026-12-17', true));
+	await act(async () => dayEntries.setPeriod(TODAY, true));
+	expect(getAllKeys).not.toHaveBeenCalled();
 });
 
 test('a score or note edit does not re-render it', async () => {

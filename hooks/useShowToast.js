@@ -20,6 +20,6 @@ function showToast(message, { tone = 'default', action } = {}) {
 	AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function useToast() {
+export function useShowToast() {
 	return showToast;
 }

@@ -17,7 +17,7 @@ export default function StorageNotices() {
 	return (
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
-			className="max-h-[40%] shrink-0 grow-0"
+			className="max-h-[50%] shrink-0 grow-0"
 			contentContainerClassName="w-full max-w-content gap-2 self-center px-4 py-2"
 		>
 			{hasUnsavedChanges && (

@@ -26,18 +26,20 @@ export default function TabScreen({ title, subtitle, actions, scrollResetKey, ch
 	return (
 		<Screen>
 			<ScrollBody ref={scrollViewRef} bottomInset={0}>
-				<View className="min-h-[58px] flex-row flex-wrap content-end items-end justify-end gap-2">
-					<View className="grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
-						{!!subtitle && (
-							<Text variant="secondary" tone="muted">
-								{subtitle}
-							</Text>
-						)}
-						<Text role="heading" variant="title">
-							{title}
+				<View className="min-h-[60px] justify-end">
+					{!!subtitle && (
+						<Text variant="secondary" tone="muted" className="-mb-1">
+							{subtitle}
 						</Text>
+					)}
+					<View className="flex-row flex-wrap items-start justify-end gap-x-2">
+						<View className="grow py-[3px]" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+							<Text role="heading" variant="title">
+								{title}
+							</Text>
+						</View>
+						{actions && <View className="flex-row gap-2">{actions}</View>}
 					</View>
-					{actions && <View className="flex-row gap-2">{actions}</View>}
 				</View>
 				{children}
 			</ScrollBody>

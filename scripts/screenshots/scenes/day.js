@@ -1,7 +1,16 @@
-async function tapScore({ findControl }, name, score) {
+const MAX_TAP_COUNT = 5;
+
+async function tapScore({ findControl, page }, name, score) {
 	const slider = findControl('slider', name);
 	const { width } = await slider.boundingBox();
-	await slider.click({ position: { x: 16 + ((width - 32) * score) / 10, y: 22 } });
+	const position = { x: 16 + ((width - 32) * score) / 10, y: 22 };
+	// The browser measures a slider late on a busy machine, and an unmeasured one ignores taps.
+	for (let attemptCount = 0; attemptCount < MAX_TAP_COUNT; attemptCount++) {
+		await slider.click({ position });
+		await page.waitForTimeout(200);
+		if ((await slider.getAttribute('aria-valuenow')) === String(score)) return;
+	}
+	throw new Error(`Slider ${name} did not take score ${score}.`);
 }
 
 module.exports = [

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createDevServices } from './createDevServices';
 import { addDevMenuItems } from './devMenu';
 import { loadCanvasKit } from './loadCanvasKit';
+import { addPreviewStyles } from './previewStyles';
 import { applyUrlSwitches } from './urlSwitches';
 
 const services = createDevServices();
@@ -16,6 +17,7 @@ function registerApp() {
 
 if (Platform.OS === 'web') {
 	applyUrlSwitches(services);
+	addPreviewStyles();
 	loadCanvasKit().then(registerApp);
 } else {
 	addDevMenuItems(services);

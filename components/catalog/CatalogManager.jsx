@@ -28,17 +28,6 @@ export default function CatalogManager({ catalogName }) {
 		<StackScreen
 			title={title}
 			subtitle={`${activeCount} active`}
-			actions={
-				<Button
-					variant="card"
-					size="small"
-					icon={ArrowUpDown}
-					label="Order"
-					aria-label="Change order"
-					isDisabled={activeCount < 2}
-					onPress={() => setSheet({ name: 'reorder' })}
-				/>
-			}
 			floatingAction={
 				<FloatingAddButton label={addTitle} onPress={() => setSheet({ name: 'add' })} />
 			}
@@ -46,6 +35,15 @@ export default function CatalogManager({ catalogName }) {
 			<Text variant="secondary" tone="muted" className="px-1">
 				{introduction}
 			</Text>
+			{activeCount > 1 && (
+				<Button
+					variant="outline"
+					size="small"
+					icon={ArrowUpDown}
+					label="Change order"
+					onPress={() => setSheet({ name: 'reorder' })}
+				/>
+			)}
 			{customItems.length > 0 && (
 				<>
 					<SectionTitle title="Your own" />

@@ -2,9 +2,8 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { useDateFormatter, useToday } from '@/context/DateProvider';
-import { usePeriodDates } from '@/hooks/useJournalHistory';
-import { findLastPeriodDay } from '@/lib/periods';
+import { useDateFormatter } from '@/context/DateProvider';
+import { useLastPeriodDay } from '@/hooks/useLastPeriodDay';
 import { describePeriodDays, describePeriodSpread } from '@/lib/periodSummary';
 import { formatCount } from '@/lib/text';
 
@@ -35,9 +34,8 @@ function PeriodRow({ period }) {
 
 // Separate, so that the whole history is read only when the range has no period.
 function NoPeriodsCard() {
-	const today = useToday();
 	const { formatDate } = useDateFormatter();
-	const lastDay = findLastPeriodDay(usePeriodDates() ?? [], today);
+	const { lastPeriodDay: lastDay } = useLastPeriodDay();
 	const lastDayText = lastDay
 		? ` Your last period day was ${formatDate(lastDay.date)}, ${formatCount(lastDay.daysSince, 'day')} ago.`
 		: '';

@@ -3,14 +3,11 @@ import Droplet from 'lucide-react-native/icons/droplet';
 
 import { RowCard } from '@/components/ui/card';
 import { PressableRow } from '@/components/ui/row';
-import { useToday } from '@/context/DateProvider';
-import { usePeriodDates } from '@/hooks/useJournalHistory';
-import { findLastPeriodDay } from '@/lib/periods';
+import { useLastPeriodDay } from '@/hooks/useLastPeriodDay';
 import { describeLastPeriodDay } from '@/lib/periodText';
 
 export default function PeriodLogLink() {
-	const today = useToday();
-	const periodDates = usePeriodDates();
+	const { isLoaded, lastPeriodDay } = useLastPeriodDay();
 
 	return (
 		<RowCard>
@@ -18,7 +15,7 @@ export default function PeriodLogLink() {
 				icon={Droplet}
 				iconTone="period"
 				title="Period log"
-				subtitle={periodDates && describeLastPeriodDay(findLastPeriodDay(periodDates, today))}
+				subtitle={isLoaded && describeLastPeriodDay(lastPeriodDay)}
 				onPress={() => router.navigate('/more/periods')}
 			/>
 		</RowCard>

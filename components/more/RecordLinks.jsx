@@ -4,10 +4,8 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Wind from 'lucide-react-native/icons/wind';
 
 import { RowCard } from '@/components/ui/card';
-import { useToday } from '@/context/DateProvider';
 import { useItemList } from '@/hooks/useItemList';
-import { usePeriodDates } from '@/hooks/useJournalHistory';
-import { findLastPeriodDay } from '@/lib/periods';
+import { useLastPeriodDay } from '@/hooks/useLastPeriodDay';
 import { formatCount, formatNumber } from '@/lib/text';
 
 import LinkRow from './LinkRow';
@@ -19,8 +17,7 @@ function formatDaysAgo(dayCount) {
 }
 
 export default function RecordLinks() {
-	const today = useToday();
-	const lastPeriodDay = findLastPeriodDay(usePeriodDates() ?? [], today);
+	const { lastPeriodDay } = useLastPeriodDay();
 	const eventCount = useItemList('timelineEvents').length;
 
 	return (

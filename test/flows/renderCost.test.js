@@ -80,7 +80,7 @@ test.each(Object.entries(EDITS))('%s recomputes nothing on the hidden tabs', asy
 	expect(await listCallsDuring(edit, Object.fromEntries(spies))).toEqual([]);
 });
 
-test.each(['/', '/week', '/trends', '/more/appointment'])(
+test.each(['/', '/calendar', '/week', '/trends', '/more/appointment'])(
 	'a launch at %s reads as much from a journal of 3 years as from one of 1 year',
 	async (initialUrl) => {
 		async function countReads(yearCount) {

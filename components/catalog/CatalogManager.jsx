@@ -35,15 +35,14 @@ export default function CatalogManager({ catalogName }) {
 			<Text variant="secondary" tone="muted" className="px-1">
 				{introduction}
 			</Text>
-			{activeCount > 1 && (
-				<Button
-					variant="outline"
-					size="small"
-					icon={ArrowUpDown}
-					label="Change order"
-					onPress={() => setSheet({ name: 'reorder' })}
-				/>
-			)}
+			<Button
+				variant="outline"
+				size="small"
+				icon={ArrowUpDown}
+				label="Change order"
+				isDisabled={activeCount < 2}
+				onPress={() => setSheet({ name: 'reorder' })}
+			/>
 			{customItems.length > 0 && (
 				<>
 					<SectionTitle title="Your own" />

@@ -88,6 +88,10 @@ export const SWITCHES = {
 		values: ['granted', 'denied'],
 		apply: ({ reminder }, value) => reminder.setPermissionAnswer(value),
 	},
+	scheduling: {
+		values: ['normal', 'failing'],
+		apply: ({ reminder }, value) => reminder.setFailing(value === 'failing'),
+	},
 	trial: {
 		values: ['eligible', 'used'],
 		apply: ({ billing }, value) => billing.setTrialEligible(value === 'eligible'),

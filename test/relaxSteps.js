@@ -1,6 +1,6 @@
 import { renderApp } from './renderApp';
 import { readStoredValue } from './storedData';
-import { advanceTime, press } from './userActions';
+import { advanceTime, pressControl } from './userActions';
 
 const SECOND_MS = 1000;
 
@@ -12,9 +12,9 @@ export async function advanceSeconds(secondCount) {
 /** Starts a one-minute session from Today. `options` go to `renderApp`. */
 export async function startRelaxSession(options) {
 	const services = await renderApp(options);
-	await press('Relax');
-	await press('1 minute', 'radio');
-	await press('Start');
+	await pressControl('Relax');
+	await pressControl('1 minute', 'radio');
+	await pressControl('Start');
 	return services;
 }
 

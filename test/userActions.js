@@ -16,13 +16,13 @@ async function performAction(action) {
 	await advanceTime(0);
 }
 
-export function press(name, role = 'button') {
+export function pressControl(name, role = 'button') {
 	const control = screen.getByRole(role, { name });
 	return performAction(() => fireEvent.press(control));
 }
 
 export function openTab(name) {
-	return press(name, 'tab');
+	return pressControl(name, 'tab');
 }
 
 /** Follows a deep link while the app is open. */

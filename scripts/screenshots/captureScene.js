@@ -13,8 +13,8 @@ function createActions(page) {
 	return {
 		page,
 		findControl,
-		press: (name, role = 'button') => findControl(role, name).click(),
-		type: (name, text) => findControl('textbox', name).fill(text),
+		pressControl: (name, role = 'button') => findControl(role, name).click(),
+		typeText: (name, text) => findControl('textbox', name).fill(text),
 	};
 }
 

@@ -2,12 +2,12 @@ import { screen } from 'expo-router/testing-library';
 
 import { completeOnboarding } from '@/test/onboardingSteps';
 import { renderApp } from '@/test/renderApp';
-import { openTab, press } from '@/test/userActions';
+import { openTab, pressControl } from '@/test/userActions';
 
 beforeEach(async () => {
 	await renderApp({ isOnboarded: false });
 	await completeOnboarding(['Brain fog', 'Hot flashes']);
-	await press('Start 7-day free trial');
+	await pressControl('Start 7-day free trial');
 });
 
 test('Today shows exactly the two chosen sliders', () => {

@@ -1,7 +1,7 @@
 import { screen, within } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/renderApp';
-import { openTab, press } from '@/test/userActions';
+import { openTab, pressControl } from '@/test/userActions';
 
 const createEntry = (date, score) => ({ date, scores: { 'brain-fog': score } });
 const getBrainFogRow = () => within(screen.getByRole('button', { name: /^Brain fog/ }));
@@ -30,6 +30,6 @@ test('check 5: a mean of 6.0 after 4.0 is +2.0 higher than last week', async () 
 test('check 6: an empty week shows the empty message and a button to Today', async () => {
 	await openWeekSummary([]);
 	expect(screen.getByText('Nothing logged this week')).toBeOnTheScreen();
-	await press('Go to Today');
+	await pressControl('Go to Today');
 	expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });

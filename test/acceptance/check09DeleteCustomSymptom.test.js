@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/renderApp';
 import { dumpStorage } from '@/test/storedData';
-import { press } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
 test('deleting "Itchy skin" removes the symptom and its 3 scores', async () => {
 	const services = await renderApp({
@@ -14,10 +14,10 @@ test('deleting "Itchy skin" removes the symptom and its 3 scores', async () => {
 		})),
 	});
 
-	await press('Edit Itchy skin');
-	await press('Delete symptom');
+	await pressControl('Edit Itchy skin');
+	await pressControl('Delete symptom');
 	expect(screen.getByText(/deletes 3 scores/)).toBeOnTheScreen();
-	await press('Delete symptom');
+	await pressControl('Delete symptom');
 
 	expect(screen.queryByText('Itchy skin')).toBeNull();
 	expect(JSON.stringify(dumpStorage(services))).not.toMatch(/itchy/i);

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { completeOnboarding } from '@/test/onboardingSteps';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { dumpStorage } from '@/test/storedData';
-import { openTab, press, typeText } from '@/test/userActions';
+import { openTab, pressControl, typeText } from '@/test/userActions';
 
 const launchWithData = () =>
 	renderApp({
@@ -15,10 +15,10 @@ const launchWithData = () =>
 
 async function deleteAllData() {
 	await openTab('More');
-	await press('Settings');
-	await press('Delete all data');
+	await pressControl('Settings');
+	await pressControl('Delete all data');
 	await typeText('Type DELETE to confirm', 'DELETE');
-	await press('Delete everything');
+	await pressControl('Delete everything');
 }
 
 test('the app returns to the first step of Onboarding', async () => {

@@ -4,7 +4,7 @@ import { createSampleJournal } from '@/dev/createSampleJournal';
 import { renderPaywall } from '@/test/billingSetup';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { listRoutePatterns } from '@/test/routeFiles';
-import { advanceTime, press } from '@/test/userActions';
+import { advanceTime, pressControl } from '@/test/userActions';
 
 const JOURNAL = createSampleJournal({ today: TODAY, dayCount: 183 });
 const STATE_PROPS = { switch: 'checked', checkbox: 'checked', radio: 'checked', tab: 'selected' };
@@ -62,7 +62,7 @@ test.each([
 	'on %s, "%s" moves the screen reader to the new title',
 	async (initialUrl, buttonName, title) => {
 		const { screenReader } = await renderApp({ ...JOURNAL, initialUrl });
-		await press(buttonName);
+		await pressControl(buttonName);
 		await advanceTime(1000);
 		expect(screenReader.focusedViews.map((view) => view.props.children)).toEqual([title]);
 	},
@@ -70,6 +70,6 @@ test.each([
 
 test('an open dialog is all that a screen reader can reach', async () => {
 	await openRoute('/day/[date]');
-	await press('Clear day');
+	await pressControl('Clear day');
 	expect(listControls().map(({ label }) => label)).toEqual(['Clear day', 'Keep it']);
 });

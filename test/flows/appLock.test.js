@@ -5,7 +5,7 @@ import { createFakeAppLock } from '@/dev/fakeAppLock';
 import { resumeApp, setAppState } from '@/test/appState';
 import { queryTodayHeading } from '@/test/billingSetup';
 import { renderApp } from '@/test/renderApp';
-import { press, typeText } from '@/test/userActions';
+import { pressControl, typeText } from '@/test/userActions';
 
 const SETTINGS_URL = '/more/settings';
 
@@ -25,7 +25,7 @@ async function lockAndCancelPrompt(appLock) {
 /** Opens a sheet and types into it, then locks. */
 async function lockWithOpenSheet() {
 	const services = await renderWithLock('authenticated', '/more/symptoms');
-	await press('Add a symptom');
+	await pressControl('Add a symptom');
 	await typeText('Name', 'Itchy skin');
 	await lockAndCancelPrompt(services.appLock);
 	return services;
@@ -46,7 +46,7 @@ describe('the setting', () => {
 	test('turns on after authentication', async () => {
 		await renderApp({ initialUrl: SETTINGS_URL });
 
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		expect(getLockSwitch()).toBeChecked();
 	});
@@ -54,7 +54,7 @@ describe('the setting', () => {
 	test('hides the app switcher’s preview once it is on', async () => {
 		const { appLock } = await renderApp({ initialUrl: SETTINGS_URL });
 
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		expect(appLock.isPreviewHidden()).toBe(true);
 	});
@@ -63,7 +63,7 @@ describe('the setting', () => {
 		const { appLock } = await renderApp({ initialUrl: SETTINGS_URL });
 		appLock.setResponse('unavailable');
 
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		expect(getLockSwitch()).not.toBeChecked();
 		expect(screen.getByText(/^Set a passcode/)).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe('the setting', () => {
 	test.each(['authenticated', 'unavailable'])('turns off after the result %s', async (response) => {
 		const { appLock } = await renderWithLock(response, SETTINGS_URL);
 
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		expect(getLockSwitch()).not.toBeChecked();
 		expect(appLock.isPreviewHidden()).toBe(false);
@@ -82,7 +82,7 @@ describe('the setting', () => {
 		const { appLock } = await renderWithLock('authenticated', SETTINGS_URL);
 		appLock.setResponse(response);
 
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		expect(getLockSwitch()).toBeChecked();
 	});
@@ -116,7 +116,7 @@ describe('locking', () => {
 	test('leaving while the prompt of Settings is open locks', async () => {
 		const { appLock } = await renderWithLock('authenticated', SETTINGS_URL);
 		appLock.setResponse('slow');
-		await press('App lock', 'switch');
+		await pressControl('App lock', 'switch');
 
 		await setAppState('background');
 		await act(async () => appLock.closePrompt('cancelled'));
@@ -166,7 +166,7 @@ describe('unlocking', () => {
 		const { appLock } = await lockWithOpenSheet();
 		appLock.setResponse('authenticated');
 
-		await press('Unlock');
+		await pressControl('Unlock');
 
 		expect(screen.getByDisplayValue('Itchy skin')).toBeOnTheScreen();
 	});

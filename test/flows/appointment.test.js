@@ -4,7 +4,7 @@ import { createFakeStorage } from '@/dev/fakeStorage';
 import { listDates } from '@/lib/dates';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { openTab, press, typeText } from '@/test/userActions';
+import { openTab, pressControl, typeText } from '@/test/userActions';
 
 const QUESTION = { id: 'sleep', text: 'What could help my sleep?' };
 
@@ -16,9 +16,9 @@ const listQuestionTexts = (services) =>
 	readStoredValue(services, 'appointmentQuestions').map((question) => question.text);
 
 async function addQuestion(text) {
-	await press('Add a question');
+	await pressControl('Add a question');
 	await typeText('Your question', text);
-	await press('Add');
+	await pressControl('Add');
 }
 
 describe('the summary', () => {
@@ -37,7 +37,7 @@ describe('the summary', () => {
 
 	test('a longer range includes older days', async () => {
 		await openSummary({ dayEntries: [createScoredDay('2026-08-01', 9)] });
-		await press('26 weeks', 'radio');
+		await pressControl('26 weeks', 'radio');
 		expect(screen.getByText('9.0')).toBeOnTheScreen();
 	});
 
@@ -78,7 +78,7 @@ describe('the summary', () => {
 		await openSummary({
 			timelineEvents: [{ id: 'gel', date: '2024-03-01', title: 'Started gel' }],
 		});
-		await press('Started gel, 1 March 2024');
+		await pressControl('Started gel, 1 March 2024');
 		expect(screen).toHavePathname('/more/events/gel');
 	});
 
@@ -95,8 +95,8 @@ describe('the summary', () => {
 	test('without scores, it leads to Today', async () => {
 		await renderApp();
 		await openTab('More');
-		await press(/^Appointment summary/);
-		await press('Go to Today');
+		await pressControl(/^Appointment summary/);
+		await pressControl('Go to Today');
 		expect(screen).toHavePathname('/');
 	});
 });
@@ -121,17 +121,17 @@ describe('the questions', () => {
 
 	test('an edit replaces the question', async () => {
 		const services = await openSummary({ appointmentQuestions: [QUESTION] });
-		await press(QUESTION.text);
+		await pressControl(QUESTION.text);
 		await typeText('Your question', 'What could help my SLEEP?');
-		await press('Save');
+		await pressControl('Save');
 		expect(listQuestionTexts(services)).toEqual(['What could help my SLEEP?']);
 	});
 
 	test('a question is deleted after confirmation', async () => {
 		const services = await openSummary({ appointmentQuestions: [QUESTION] });
-		await press(QUESTION.text);
-		await press('Delete');
-		await press('Delete question');
+		await pressControl(QUESTION.text);
+		await pressControl('Delete');
+		await pressControl('Delete question');
 		expect(listQuestionTexts(services)).toEqual([]);
 	});
 });

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createFakeDevice } from '@/dev/fakeDevice';
 import { renderApp } from '@/test/renderApp';
-import { advanceTime, getSlider, press, setScore } from '@/test/userActions';
+import { advanceTime, getSlider, pressControl, setScore } from '@/test/userActions';
 
 const END_OF_JANUARY = new Date(2027, 0, 31, 23, 59);
 const TWO_MINUTES_MS = 120000;
@@ -37,7 +37,7 @@ describe('days', () => {
 	test('in Los Angeles, tapping the 28th opens the 28th', async () => {
 		const device = createFakeDevice({ timeZone: 'America/Los_Angeles' });
 		await openCalendar({ now: new Date('2027-01-30T04:00:00Z'), services: { device } });
-		await press('Thursday 28 January');
+		await pressControl('Thursday 28 January');
 		expect(screen).toHavePathname('/day/2027-01-28');
 	});
 
@@ -51,16 +51,16 @@ describe('days', () => {
 	test('an entry that travel left in next month opens read-only', async () => {
 		const dayEntries = [{ date: '2027-02-01', scores: { 'hot-flashes': 2 } }];
 		await openCalendar({ now: END_OF_JANUARY, dayEntries });
-		await press('Next month');
-		await press('Monday 1 February, low');
+		await pressControl('Next month');
+		await pressControl('Monday 1 February, low');
 		expect(getSlider('Hot flashes')).toBeDisabled();
 	});
 
 	test('an edit shows after going back', async () => {
 		await openCalendar();
-		await press('Tuesday 12 January');
+		await pressControl('Tuesday 12 January');
 		await setScore('Brain fog', 1);
-		await press('Back');
+		await pressControl('Back');
 		expect(getButton('Tuesday 12 January, low')).toBeOnTheScreen();
 	});
 });
@@ -68,7 +68,7 @@ describe('days', () => {
 describe('month navigation', () => {
 	test('the arrow shows the previous month', async () => {
 		await openCalendar();
-		await press('Previous month');
+		await pressControl('Previous month');
 		expect(getButton('Thursday 31 December 2026')).toBeOnTheScreen();
 	});
 
@@ -87,7 +87,7 @@ describe('month navigation', () => {
 
 	test('a month 15 years back is four taps away', async () => {
 		await openCalendar();
-		for (const name of ['January 2027', '2027', '2012', 'March 2012']) await press(name);
+		for (const name of ['January 2027', '2027', '2012', 'March 2012']) await pressControl(name);
 		expect(getButton('Thursday 1 March 2012')).toBeOnTheScreen();
 	});
 
@@ -99,15 +99,15 @@ describe('month navigation', () => {
 
 	test('a month that the user moved to stays across midnight', async () => {
 		await openCalendar({ now: END_OF_JANUARY });
-		await press('Previous month');
+		await pressControl('Previous month');
 		await advanceTime(TWO_MINUTES_MS);
 		expect(getButton('December 2026')).toBeOnTheScreen();
 	});
 
 	test('after going back to today, the month follows today again', async () => {
 		await openCalendar({ now: END_OF_JANUARY });
-		await press('Previous month');
-		await press('Back to today');
+		await pressControl('Previous month');
+		await pressControl('Back to today');
 		await advanceTime(TWO_MINUTES_MS);
 		expect(getButton('February 2027')).toBeOnTheScreen();
 	});
@@ -137,7 +137,7 @@ describe('figures', () => {
 
 	test('the Period log row opens the log', async () => {
 		await openCalendar();
-		await press(/^Period log/);
+		await pressControl(/^Period log/);
 		expect(screen).toHavePathname('/more/periods');
 	});
 });
@@ -146,14 +146,14 @@ describe('coloring by one symptom', () => {
 	test('a 9 among zeros becomes high', async () => {
 		await openCalendar({ dayEntries: [MIXED_DAY] });
 		expect(getButton('Tuesday 12 January, low')).toBeOnTheScreen();
-		await press('Hot flashes', 'radio');
+		await pressControl('Hot flashes', 'radio');
 		expect(getButton('Tuesday 12 January, high')).toBeOnTheScreen();
 	});
 
 	test('an inactive symptom is offered in a month where it has scores', async () => {
 		await openCalendar({ dayEntries: [MIXED_DAY] });
 		expect(screen.getByRole('radio', { name: 'Fatigue (inactive)' })).toBeOnTheScreen();
-		await press('Previous month');
+		await pressControl('Previous month');
 		expect(screen.queryByRole('radio', { name: 'Fatigue (inactive)' })).toBeNull();
 	});
 });
@@ -161,12 +161,12 @@ describe('coloring by one symptom', () => {
 describe('Year view', () => {
 	async function openYearView(options) {
 		await openCalendar(options);
-		await press('Year', 'radio');
+		await pressControl('Year', 'radio');
 	}
 
 	test('a month has a text equivalent that follows the chosen symptom', async () => {
 		await openYearView({ dayEntries: [MIXED_DAY] });
-		await press('Hot flashes', 'radio');
+		await pressControl('Hot flashes', 'radio');
 		expect(getButton('January 2027, 1 day logged, 1 high')).toBeOnTheScreen();
 	});
 
@@ -177,16 +177,17 @@ describe('Year view', () => {
 
 	test('tapping a month of a chosen year opens it', async () => {
 		await openYearView({ dayEntries: [{ date: '2012-06-05', period: true }] });
-		for (const name of ['2027', '2012', 'June 2012, 1 day logged, 1 period day']) await press(name);
+		for (const name of ['2027', '2012', 'June 2012, 1 day logged, 1 period day'])
+			await pressControl(name);
 		expect(getButton('Tuesday 5 June 2012, period')).toBeOnTheScreen();
 	});
 
 	test('moving from last December to this year stops at this month', async () => {
 		await openCalendar();
-		await press('Previous month');
-		await press('Year', 'radio');
-		await press('Next year');
-		await press('Month', 'radio');
+		await pressControl('Previous month');
+		await pressControl('Year', 'radio');
+		await pressControl('Next year');
+		await pressControl('Month', 'radio');
 		expect(getButton('January 2027')).toBeOnTheScreen();
 	});
 });

@@ -9,7 +9,7 @@ import {
 	adjustSlider,
 	advanceTime,
 	getSlider,
-	press,
+	pressControl,
 	setScore,
 	typeText,
 } from '@/test/userActions';
@@ -95,7 +95,7 @@ describe.each([
 
 	test('has a way back', async () => {
 		await renderApp({ initialUrl });
-		await press('Go back');
+		await pressControl('Go back');
 		expect(screen).toHavePathname('/');
 	});
 });

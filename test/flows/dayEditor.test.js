@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredDay } from '@/test/storedData';
-import { adjustSlider, getSlider, press, setScore, typeText } from '@/test/userActions';
+import { adjustSlider, getSlider, pressControl, setScore, typeText } from '@/test/userActions';
 
 const YESTERDAY_ENTRY = {
 	date: YESTERDAY,
@@ -58,28 +58,28 @@ describe('the note', () => {
 describe('quick fills', () => {
 	test('"Same as yesterday" fills only the unset, active sliders', async () => {
 		const services = await renderApp({ dayEntries: [YESTERDAY_ENTRY, PARTIAL_ENTRY] });
-		await press('Same as yesterday');
+		await pressControl('Same as yesterday');
 		expect(readScores(services)).toEqual({ 'hot-flashes': 5, 'brain-fog': 8 });
 	});
 
 	test('"Set the rest to 0" fills only the unset, active sliders', async () => {
 		const services = await renderApp({ dayEntries: [PARTIAL_ENTRY] });
-		await press('Set the rest to 0');
+		await pressControl('Set the rest to 0');
 		expect(readScores(services)).toEqual({ 'hot-flashes': 0, 'brain-fog': 8 });
 	});
 
 	test('Undo unsets what the fill set', async () => {
 		const services = await renderApp({ dayEntries: [YESTERDAY_ENTRY, PARTIAL_ENTRY] });
-		await press('Same as yesterday');
-		await press('Undo');
+		await pressControl('Same as yesterday');
+		await pressControl('Undo');
 		expect(readScores(services)).toEqual({ 'brain-fog': 8 });
 	});
 
 	test('Undo keeps a score that was changed after the fill', async () => {
 		const services = await renderApp({ dayEntries: [YESTERDAY_ENTRY] });
-		await press('Same as yesterday');
+		await pressControl('Same as yesterday');
 		await adjustSlider('Hot flashes', 'increment');
-		await press('Undo');
+		await pressControl('Undo');
 		expect(readScores(services)).toEqual({ 'hot-flashes': 6 });
 	});
 
@@ -110,54 +110,54 @@ describe('an inactive symptom', () => {
 
 	test('stays after its score is cleared, so that it can be set again', async () => {
 		await renderApp({ initialUrl: `/day/${YESTERDAY}`, dayEntries: [YESTERDAY_ENTRY] });
-		await press('Clear Fatigue');
+		await pressControl('Clear Fatigue');
 		expect(getSlider('Fatigue')).toBeOnTheScreen();
 	});
 });
 
 test('the period toggle alone makes an entry', async () => {
 	const services = await renderApp();
-	await press('Period today', 'switch');
+	await pressControl('Period today', 'switch');
 	expect(readStoredDay(services, TODAY).period).toBe(true);
 });
 
 test('a flow can be chosen once the period toggle is on', async () => {
 	const services = await renderApp({ dayEntries: [{ date: TODAY, period: true }] });
-	await press('Heavy', 'radio');
+	await pressControl('Heavy', 'radio');
 	expect(readStoredDay(services, TODAY).flow).toBe('heavy');
 });
 
 test('pressing the chosen flow again removes it', async () => {
 	const services = await renderApp({ dayEntries: [{ date: TODAY, period: true, flow: 'heavy' }] });
-	await press('Heavy', 'radio');
+	await pressControl('Heavy', 'radio');
 	expect(readStoredDay(services, TODAY)).not.toHaveProperty('flow');
 });
 
 test('a factor alone makes an entry', async () => {
 	const services = await renderApp();
-	await press('Alcohol', 'checkbox');
+	await pressControl('Alcohol', 'checkbox');
 	expect(readStoredDay(services, TODAY).factorIds).toEqual(['alcohol']);
 });
 
 test('a custom factor is added from the editor and appears as a chip', async () => {
 	await renderApp();
-	await press('Edit triggers and habits');
-	await press('Add a trigger or habit');
+	await pressControl('Edit triggers and habits');
+	await pressControl('Add a trigger or habit');
 	await typeText('Name', 'Long drive');
-	await press('Add');
-	await press('Back');
+	await pressControl('Add');
+	await pressControl('Back');
 	expect(screen.getByRole('checkbox', { name: 'Long drive' })).toBeOnTheScreen();
 });
 
 test('with no active symptom, Today links to the Symptoms Manager', async () => {
 	await renderApp({ activeSymptomIds: [] });
-	await press('Choose symptoms');
+	await pressControl('Choose symptoms');
 	expect(screen).toHavePathname('/more/symptoms');
 });
 
 test('turning the period off and on again keeps its flow', async () => {
 	const services = await renderApp({ dayEntries: [{ date: TODAY, period: true, flow: 'heavy' }] });
-	await press('Period today', 'switch');
-	await press('Period today', 'switch');
+	await pressControl('Period today', 'switch');
+	await pressControl('Period today', 'switch');
 	expect(readStoredDay(services, TODAY).flow).toBe('heavy');
 });

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { dumpStorage, readStoredDay } from '@/test/storedData';
-import { press, typeText } from '@/test/userActions';
+import { pressControl, typeText } from '@/test/userActions';
 
 const FIELD_LABEL = 'Type DELETE to confirm';
 const JOURNAL = {
@@ -18,13 +18,13 @@ const getDeleteButton = () => screen.getByRole('button', { name: 'Delete everyth
 
 async function openDialog(journal = JOURNAL) {
 	const services = await renderApp({ initialUrl: '/more/settings', ...journal });
-	await press('Delete all data');
+	await pressControl('Delete all data');
 	return services;
 }
 
 async function confirmDeletion() {
 	await typeText(FIELD_LABEL, 'DELETE');
-	await press('Delete everything');
+	await pressControl('Delete everything');
 }
 
 test('the dialog names the number of days', async () => {
@@ -60,7 +60,7 @@ test('"Keep my journal" changes nothing', async () => {
 	const services = await openDialog();
 	const expectedStorage = dumpStorage(services);
 	await typeText(FIELD_LABEL, 'DELETE');
-	await press('Keep my journal');
+	await pressControl('Keep my journal');
 	expect(dumpStorage(services)).toEqual(expectedStorage);
 });
 

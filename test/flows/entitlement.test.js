@@ -15,7 +15,7 @@ import {
 import { completeOnboarding } from '@/test/onboardingSteps';
 import { DEFAULT_NOW, renderApp } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { advanceTime, press, typeText } from '@/test/userActions';
+import { advanceTime, pressControl, typeText } from '@/test/userActions';
 
 const MALFORMED_ANSWERS = [
 	undefined,
@@ -126,7 +126,7 @@ describe('on foreground', () => {
 		let resolveCheck;
 		billing.getEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));
 		await resumeAndSettle();
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		await runStoreStep(() => resolveCheck(INACTIVE_ENTITLEMENT));
 
@@ -166,9 +166,9 @@ test.each(MALFORMED_ANSWERS)('the malformed answer %j leaves the cache as is', a
 
 test('after Delete all data, a subscriber goes from Onboarding straight to Today', async () => {
 	await renderApp({ initialUrl: '/more/settings' });
-	await press('Delete all data');
+	await pressControl('Delete all data');
 	await typeText('Type DELETE to confirm', 'DELETE');
-	await press('Delete everything');
+	await pressControl('Delete everything');
 
 	await completeOnboarding();
 

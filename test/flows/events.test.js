@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { press, typeText } from '@/test/userActions';
+import { pressControl, typeText } from '@/test/userActions';
 
 const PATCH = { id: 'patch', date: '2027-01-04', title: 'Started HRT patch', note: 'Twice a week' };
 
@@ -12,7 +12,7 @@ const openPage = (options) =>
 const readEvents = (services) => readStoredValue(services, 'timelineEvents');
 
 async function typeNewTitle(title) {
-	await press('Add a treatment or change');
+	await pressControl('Add a treatment or change');
 	await typeText('What changed?', title);
 }
 
@@ -20,7 +20,7 @@ describe('the list', () => {
 	test('a new event is dated today and appears first', async () => {
 		await openList({ timelineEvents: [PATCH] });
 		await typeNewTitle('Stopped coffee');
-		await press('Add');
+		await pressControl('Add');
 		expect(screen.getAllByRole('button', { name: /2027$/ })[0]).toHaveAccessibleName(
 			'Stopped coffee, 14 January 2027',
 		);
@@ -29,10 +29,10 @@ describe('the list', () => {
 	test('the chosen date and the note are stored', async () => {
 		const services = await openList();
 		await typeNewTitle('Stopped coffee');
-		await press('Date, Today');
-		await press(/^Tuesday 5 January/);
+		await pressControl('Date, Today');
+		await pressControl(/^Tuesday 5 January/);
 		await typeText('Note (optional)', 'Tea is fine');
-		await press('Add');
+		await pressControl('Add');
 		expect(readEvents(services)).toMatchObject([{ date: '2027-01-05', note: 'Tea is fine' }]);
 	});
 
@@ -43,7 +43,7 @@ describe('the list', () => {
 	])('%s is refused with a message', async (_, title, expectedMessage) => {
 		const services = await openList({ timelineEvents: [{ ...PATCH, date: TODAY }] });
 		await typeNewTitle(title);
-		await press('Add');
+		await pressControl('Add');
 		expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 		expect(readEvents(services)).toHaveLength(1);
 	});
@@ -52,21 +52,21 @@ describe('the list', () => {
 		await openList();
 		await typeNewTitle('Stopped coffee');
 		await typeText('Note (optional)', 'a'.repeat(2001));
-		await press('Add');
+		await pressControl('Add');
 		expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
 	});
 
 	test('a future day cannot be chosen', async () => {
 		await openList();
 		await typeNewTitle('Stopped coffee');
-		await press('Date, Today');
+		await pressControl('Date, Today');
 		expect(screen.getByRole('button', { name: /^Friday 15 January/ })).toBeDisabled();
 	});
 
 	test('closing the sheet with typed text asks first', async () => {
 		await openList();
 		await typeNewTitle('Stopped coffee');
-		await press('Close');
+		await pressControl('Close');
 		expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 	});
 });
@@ -96,40 +96,40 @@ describe('the page of an event', () => {
 
 	test('editing the note keeps the title and the date', async () => {
 		const services = await openPage();
-		await press('Edit');
+		await pressControl('Edit');
 		await typeText('Note (optional)', 'Once a week');
-		await press('Save');
+		await pressControl('Save');
 		expect(readEvents(services)).toEqual([{ ...PATCH, note: 'Once a week' }]);
 	});
 
 	test('a date that travel put in the future is refused with a message', async () => {
 		await openPage({ timelineEvents: [{ ...PATCH, date: '2027-01-15' }] });
-		await press('Edit');
-		await press('Save');
+		await pressControl('Edit');
+		await pressControl('Save');
 		expect(screen.getByText('Choose today or an earlier day.')).toBeOnTheScreen();
 	});
 
 	test('deleting returns to the list without the event', async () => {
 		await openList({ timelineEvents: [PATCH] });
-		await press('Started HRT patch, 4 January 2027');
-		await press('Edit');
-		await press('Delete');
-		await press('Delete it');
+		await pressControl('Started HRT patch, 4 January 2027');
+		await pressControl('Edit');
+		await pressControl('Delete');
+		await pressControl('Delete it');
 		expect(screen.getByRole('heading', { name: 'Mark what changes' })).toBeOnTheScreen();
 	});
 
 	test('cancelling the deletion keeps the event', async () => {
 		const services = await openPage();
-		await press('Edit');
-		await press('Delete');
-		await press('Keep it');
+		await pressControl('Edit');
+		await pressControl('Delete');
+		await pressControl('Keep it');
 		expect(readEvents(services)).toEqual([PATCH]);
 	});
 
 	test('an unknown id shows a message and a way back', async () => {
 		await openPage({ timelineEvents: [] });
 		expect(screen.getByText('This isn’t in your journal')).toBeOnTheScreen();
-		await press('Go back');
+		await pressControl('Go back');
 		expect(screen).toHavePathname('/');
 	});
 });

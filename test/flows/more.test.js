@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
-import { openTab, press, setScore } from '@/test/userActions';
+import { openTab, pressControl, setScore } from '@/test/userActions';
 
 const openMore = (options) => renderApp({ initialUrl: '/more', ...options });
 
@@ -49,6 +49,6 @@ test.each([
 	['Your privacy', '/privacy'],
 ])('%s opens %s', async (name, pathname) => {
 	await openMore();
-	await press(name);
+	await pressControl(name);
 	expect(screen).toHavePathname(pathname);
 });

@@ -3,23 +3,23 @@ import { screen } from 'expo-router/testing-library';
 import { completeOnboarding, openReminderStep } from '@/test/onboardingSteps';
 import { DEFAULT_NOW, renderApp } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { openUrl, press, typeText } from '@/test/userActions';
+import { openUrl, pressControl, typeText } from '@/test/userActions';
 
 const launchApp = (options) => renderApp({ isOnboarded: false, ...options });
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 
 async function addCustomSymptom(name) {
-	await press('Add your own');
+	await pressControl('Add your own');
 	await typeText('Name', name);
-	await press('Add');
+	await pressControl('Add');
 }
 
 describe('stage', () => {
 	test('Back keeps the chosen stage', async () => {
 		await launchApp();
-		await press(/^Postmenopause/, 'radio');
-		await press('Continue');
-		await press('Back');
+		await pressControl(/^Postmenopause/, 'radio');
+		await pressControl('Continue');
+		await pressControl('Back');
 		expect(screen.getByRole('radio', { name: /^Postmenopause/ })).toBeChecked();
 	});
 });
@@ -27,22 +27,22 @@ describe('stage', () => {
 describe('symptoms', () => {
 	test('the step cannot be left with no symptom', async () => {
 		await launchApp();
-		await press('Continue');
+		await pressControl('Continue');
 		expect(screen.getByRole('button', { name: 'Pick a symptom to continue' })).toBeDisabled();
 	});
 
 	test('a custom symptom is selected when it is added', async () => {
 		await launchApp();
-		await press('Continue');
+		await pressControl('Continue');
 		await addCustomSymptom('Dry eyes');
 		expect(getCheckbox('Dry eyes')).toBeChecked();
 	});
 
 	test('a mistyped custom symptom can be deselected', async () => {
 		await launchApp();
-		await press('Continue');
+		await pressControl('Continue');
 		await addCustomSymptom('Dyr eyes');
-		await press('Dyr eyes', 'checkbox');
+		await pressControl('Dyr eyes', 'checkbox');
 		expect(getCheckbox('Dyr eyes')).not.toBeChecked();
 	});
 
@@ -50,7 +50,7 @@ describe('symptoms', () => {
 		const services = await launchApp();
 		await openReminderStep(['Fatigue']);
 		await launchApp({ services });
-		await press('Continue');
+		await pressControl('Continue');
 		expect(getCheckbox('Fatigue')).toBeChecked();
 	});
 
@@ -73,32 +73,32 @@ describe('reminder', () => {
 	test('the chosen time is scheduled', async () => {
 		const { reminder } = await launchApp();
 		await openReminderStep();
-		await press('Time, 20:00');
+		await pressControl('Time, 20:00');
 		await typeText('Time (HH:mm)', '07:45');
-		await press('Remind me at 07:45');
+		await pressControl('Remind me at 07:45');
 		expect(reminder.scheduledReminders).toMatchObject([{ time: '07:45' }]);
 	});
 
 	test('a time of day sets the time with one tap', async () => {
 		await launchApp();
 		await openReminderStep();
-		await press('Morning', 'radio');
+		await pressControl('Morning', 'radio');
 		expect(screen.getByRole('button', { name: 'Remind me at 08:00' })).toBeOnTheScreen();
 	});
 
 	test('Skip asks for no permission', async () => {
 		const { reminder } = await launchApp();
 		await openReminderStep();
-		await press('Skip');
+		await pressControl('Skip');
 		expect(reminder.permissionRequests).toEqual([]);
 	});
 
 	test('Skip after Back cancels the reminder that was chosen', async () => {
 		const { reminder } = await launchApp();
 		await openReminderStep();
-		await press('Remind me at 20:00');
-		await press('Back');
-		await press('Skip');
+		await pressControl('Remind me at 20:00');
+		await pressControl('Back');
+		await pressControl('Skip');
 		expect(reminder.scheduledReminders).toEqual([]);
 	});
 
@@ -106,9 +106,9 @@ describe('reminder', () => {
 		const { reminder } = await launchApp();
 		reminder.setPermissionAnswer('denied');
 		await openReminderStep();
-		await press('Remind me at 20:00');
+		await pressControl('Remind me at 20:00');
 		expect(screen.getByText('Notifications are off for Evenday')).toBeOnTheScreen();
-		await press('Continue');
+		await pressControl('Continue');
 		expect(screen).toHavePathname('/onboarding/disclaimer');
 	});
 
@@ -116,9 +116,9 @@ describe('reminder', () => {
 		const { reminder } = await launchApp();
 		reminder.setFailing(true);
 		await openReminderStep();
-		await press('Remind me at 20:00');
+		await pressControl('Remind me at 20:00');
 		expect(screen.getByText('Your reminder couldn’t be set')).toBeOnTheScreen();
-		await press('Continue');
+		await pressControl('Continue');
 		expect(screen).toHavePathname('/onboarding/disclaimer');
 	});
 });
@@ -127,7 +127,7 @@ describe('disclaimer', () => {
 	test('the last step says that entries are not backed up', async () => {
 		await launchApp();
 		await openReminderStep();
-		await press('Skip');
+		await pressControl('Skip');
 		expect(screen.getByText(/aren’t backed up.*lost or replaced/)).toBeOnTheScreen();
 	});
 
@@ -151,6 +151,6 @@ test('days spent on the Paywall do not use up the first-week guide', async () =>
 	const services = await launchApp();
 	await completeOnboarding();
 	await launchApp({ services, now: new Date(2027, 0, 18, 9) });
-	await press('Start 7-day free trial');
+	await pressControl('Start 7-day free trial');
 	expect(readStoredValue(services, 'settings').setupStartDate).toBe('2027-01-18');
 });

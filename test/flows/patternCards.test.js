@@ -4,7 +4,7 @@ import { addDays, getWeekdayIndex, listDates } from '@/lib/dates';
 import { findPatterns } from '@/lib/patterns';
 import { scrubChart } from '@/test/chartGestures';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
-import { openTab, press, setScore } from '@/test/userActions';
+import { openTab, pressControl, setScore } from '@/test/userActions';
 
 jest.mock('@/lib/patterns', () => {
 	const patterns = jest.requireActual('@/lib/patterns');
@@ -38,8 +38,8 @@ describe('with a pattern', () => {
 		await openTrends({ dayEntries });
 		findPatterns.mockClear();
 		await scrubChart(0.9, 0.2);
-		await press('Brain fog', 'checkbox');
-		await press('4 weeks', 'radio');
+		await pressControl('Brain fog', 'checkbox');
+		await pressControl('4 weeks', 'radio');
 		expect(findPatterns).not.toHaveBeenCalled();
 	});
 
@@ -57,7 +57,7 @@ test('many patterns are shown three at a time', async () => {
 	const symptomIds = ['hot-flashes', 'brain-fog', 'fatigue', 'anxiety'];
 	await openTrends({ dayEntries: createEntries(symptomIds, 4) });
 	expect(screen.getAllByText(DISCLAIMER)).toHaveLength(3);
-	await press('Show 1 more pattern');
+	await pressControl('Show 1 more pattern');
 	expect(screen.getAllByText(DISCLAIMER)).toHaveLength(4);
 });
 
@@ -79,7 +79,7 @@ describe('before there are enough days', () => {
 
 	test('the easiest day opens that day', async () => {
 		await openTrends({ dayEntries });
-		await press(/Your easiest day/);
+		await pressControl(/Your easiest day/);
 		expect(screen).toHavePathname('/day/2027-01-12');
 	});
 

@@ -11,14 +11,14 @@ import {
 } from '@/test/billingSetup';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { readStoredDay } from '@/test/storedData';
-import { advanceTime, press, typeText } from '@/test/userActions';
+import { advanceTime, pressControl, typeText } from '@/test/userActions';
 
 const queryPurchaseFailure = () => screen.queryByText(/didn’t confirm your purchase/);
 
 async function startSlowPurchase() {
 	const services = await renderPaywall();
 	services.billing.setResponse('slow');
-	await press(TRIAL_LABEL);
+	await pressControl(TRIAL_LABEL);
 	return services;
 }
 
@@ -34,7 +34,7 @@ describe('the offers', () => {
 	test('state when the selected plan’s trial converts', async () => {
 		await renderPaywall();
 
-		await press(/Monthly plan/, 'radio');
+		await pressControl(/Monthly plan/, 'radio');
 
 		expect(screen.getByText(/^Free until 21 January, then \$4\.99 a month\./)).toBeOnTheScreen();
 	});
@@ -56,7 +56,7 @@ describe('the offers', () => {
 		const { billing } = await renderPaywall({ response: 'offline' });
 		billing.setResponse('normal');
 
-		await press('Retry');
+		await pressControl('Retry');
 
 		expect(screen.getByRole('button', { name: TRIAL_LABEL })).toBeOnTheScreen();
 	});
@@ -76,7 +76,7 @@ describe('a purchase', () => {
 	test('that succeeds opens Today', async () => {
 		await renderPaywall();
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(queryTodayHeading()).toBeOnTheScreen();
 	});
@@ -84,7 +84,7 @@ describe('a purchase', () => {
 	test('buys the selected plan once, even on a double tap', async () => {
 		const { billing } = await renderPaywall();
 		const purchase = jest.spyOn(billing, 'purchase');
-		await press(/Monthly plan/, 'radio');
+		await pressControl(/Monthly plan/, 'radio');
 		const button = screen.getByRole('button', { name: TRIAL_LABEL });
 
 		fireEvent.press(button);
@@ -97,7 +97,7 @@ describe('a purchase', () => {
 	test('that fails shows a toast and stays on the Paywall', async () => {
 		await renderPaywall({ response: 'refuse' });
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(queryPurchaseFailure()).toBeOnTheScreen();
 		expect(queryPaywallHeading()).toBeOnTheScreen();
@@ -107,7 +107,7 @@ describe('a purchase', () => {
 		const { billing } = await renderPaywall();
 		billing.purchase = async () => ({ status: 'purchased', entitlement: { active: true } });
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(queryPurchaseFailure()).toBeOnTheScreen();
 	});
@@ -115,7 +115,7 @@ describe('a purchase', () => {
 	test('that is cancelled shows no error', async () => {
 		await renderPaywall({ response: 'cancel' });
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(queryPurchaseFailure()).toBeNull();
 		expect(screen.getByRole('button', { name: TRIAL_LABEL })).toBeEnabled();
@@ -124,7 +124,7 @@ describe('a purchase', () => {
 	test('that is pending says that it awaits approval', async () => {
 		await renderPaywall({ response: 'pending' });
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(screen.getByText('Your purchase is awaiting approval')).toBeOnTheScreen();
 	});
@@ -132,7 +132,7 @@ describe('a purchase', () => {
 	test('beside a suspended subscription leads to the store', async () => {
 		await renderPaywall({ response: 'suspended' });
 
-		await press(TRIAL_LABEL);
+		await pressControl(TRIAL_LABEL);
 
 		expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
 	});
@@ -173,7 +173,7 @@ describe('Restore', () => {
 	])('with the %s response and no subscription says %s', async (response, expectedMessage) => {
 		await renderPaywall({ response });
 
-		await press('Restore');
+		await pressControl('Restore');
 
 		expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 	});
@@ -181,7 +181,7 @@ describe('Restore', () => {
 	test('says nothing when the store’s sign-in is dismissed', async () => {
 		await renderPaywall({ response: 'cancel' });
 
-		await press('Restore');
+		await pressControl('Restore');
 
 		expect(screen.queryByText(/didn’t find|couldn’t restore/)).toBeNull();
 	});
@@ -204,7 +204,7 @@ describe('after expiry', () => {
 	test('subscribing again shows the same journal', async () => {
 		await renderExpiredJournal();
 
-		await press('Subscribe for $39.99 a year');
+		await pressControl('Subscribe for $39.99 a year');
 
 		expect(screen.getByDisplayValue('Slept well')).toBeOnTheScreen();
 	});
@@ -212,9 +212,9 @@ describe('after expiry', () => {
 	test('Delete all data wipes the journal and returns to Onboarding', async () => {
 		const services = await renderExpiredJournal();
 
-		await press('Delete all data');
+		await pressControl('Delete all data');
 		await typeText('Type DELETE to confirm', 'DELETE');
-		await press('Delete everything');
+		await pressControl('Delete everything');
 
 		expect(readStoredDay(services, TODAY)).toBeNull();
 		expect(screen).toHavePathname('/onboarding');

@@ -4,7 +4,7 @@ import { createFakeDevice } from '@/dev/fakeDevice';
 import { addDays } from '@/lib/dates';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredDay } from '@/test/storedData';
-import { press } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
 const NOTICE_TEXT = /usually not serious/;
 const FULL_DAY = {
@@ -23,15 +23,15 @@ function openPeriodLog(periodDates, options) {
 }
 
 async function addPeriodDays(dayLabels, submitLabel) {
-	await press('Add period days');
-	for (const label of dayLabels) await press(label);
-	await press(submitLabel);
+	await pressControl('Add period days');
+	for (const label of dayLabels) await pressControl(label);
+	await pressControl(submitLabel);
 }
 
 async function deleteFullDay() {
 	const services = await openPeriodLog([], { dayEntries: [FULL_DAY] });
-	await press('6 January 2027, 1 day');
-	await press('Delete period day Wednesday 6 January');
+	await pressControl('6 January 2027, 1 day');
+	await pressControl('Delete period day Wednesday 6 January');
 	return services;
 }
 
@@ -73,8 +73,8 @@ describe('cycle lengths', () => {
 describe('editing a run', () => {
 	test('a day’s flow is stored', async () => {
 		const services = await openPeriodLog(['2027-01-06']);
-		await press('6 January 2027, 1 day');
-		await press('Light', 'radio');
+		await pressControl('6 January 2027, 1 day');
+		await pressControl('Light', 'radio');
 		expect(readStoredDay(services, '2027-01-06').flow).toBe('light');
 	});
 
@@ -86,13 +86,13 @@ describe('editing a run', () => {
 
 	test('Undo restores the day with its flow', async () => {
 		const services = await deleteFullDay();
-		await press('Undo');
+		await pressControl('Undo');
 		expect(readStoredDay(services, FULL_DAY.date)).toMatchObject(FULL_DAY);
 	});
 
 	test('a future-dated day cannot be changed', async () => {
 		await openPeriodLog(['2027-01-15']);
-		await press('15 January 2027, 1 day');
+		await pressControl('15 January 2027, 1 day');
 		expect(getButton('Delete period day Friday 15 January')).toBeDisabled();
 		expect(screen.getByRole('radio', { name: 'Light' })).toBeDisabled();
 	});
@@ -108,15 +108,15 @@ describe('adding days', () => {
 
 	test('a second tap deselects a day', async () => {
 		await openPeriodLog([]);
-		await press('Add period days');
-		await press('Friday 1 January');
-		await press('Friday 1 January');
+		await pressControl('Add period days');
+		await pressControl('Friday 1 January');
+		await pressControl('Friday 1 January');
 		expect(getButton('Add days')).toBeDisabled();
 	});
 
 	test('future days and logged period days cannot be picked', async () => {
 		await openPeriodLog(['2027-01-06']);
-		await press('Add period days');
+		await pressControl('Add period days');
 		expect(getButton('Friday 15 January')).toBeDisabled();
 		expect(getButton('Wednesday 6 January, already logged')).toBeDisabled();
 	});
@@ -130,11 +130,11 @@ describe('adding days', () => {
 	test('a picked day that travel has put in the future is left out with a message', async () => {
 		const device = createFakeDevice({ timeZone: 'Pacific/Auckland' });
 		await openPeriodLog([], { now: new Date('2026-05-26T21:00:00Z'), services: { device } });
-		await press('Add period days');
-		await press('Wednesday 27 May');
-		await press('Tuesday 26 May');
+		await pressControl('Add period days');
+		await pressControl('Wednesday 27 May');
+		await pressControl('Tuesday 26 May');
 		device.setTimeZone('Pacific/Honolulu');
-		await press('Add 2 days');
+		await pressControl('Add 2 days');
 		expect(getButton('26 May 2026, 1 day')).toBeOnTheScreen();
 		expect(screen.getByText(/was left out/)).toBeOnTheScreen();
 	});
@@ -160,7 +160,7 @@ describe('the note about bleeding', () => {
 
 	test('its dismissal survives a relaunch and the run growing at both ends', async () => {
 		const services = await openPeriodLog(DATES_AROUND_GAP);
-		await press('Got it');
+		await pressControl('Got it');
 		await openPeriodLog(['2027-01-05', '2027-01-07'], { services });
 		expect(getButton('5 January 2027, 3 days')).toBeOnTheScreen();
 		expect(screen.queryByText(NOTICE_TEXT)).toBeNull();

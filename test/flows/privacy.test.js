@@ -5,7 +5,7 @@ import { EVENT_NAMES } from '@/constants/telemetry';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { listRoutePatterns } from '@/test/routeFiles';
 import { dumpStorage, readStoredValue } from '@/test/storedData';
-import { advanceTime, openUrl, press, setScore, typeText } from '@/test/userActions';
+import { advanceTime, openUrl, pressControl, setScore, typeText } from '@/test/userActions';
 
 const PRIVATE_TEXT = {
 	note: 'Quokka kept me awake',
@@ -26,9 +26,9 @@ async function openScreen(url) {
 
 async function addItem(url, buttonName, fieldLabel, text) {
 	await openScreen(url);
-	await press(buttonName);
+	await pressControl(buttonName);
 	await typeText(fieldLabel, text);
-	await press('Add');
+	await pressControl('Add');
 }
 
 async function enterPrivateText() {
@@ -39,8 +39,8 @@ async function enterPrivateText() {
 	await addItem('/more/appointment', 'Add a question', 'Your question', question);
 	await openScreen(`/day/${TODAY}`);
 	await setScore(symptom, 2);
-	await press(factor, 'checkbox');
-	await press(/^Period/, 'switch');
+	await pressControl(factor, 'checkbox');
+	await pressControl(/^Period/, 'switch');
 	await typeText('Note', note);
 	await openScreen('/search');
 	await typeText('Search your notes', SEARCH_QUERY);

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { advanceSeconds, startRelaxSession } from '@/test/relaxSteps';
 import { renderApp } from '@/test/renderApp';
-import { press } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -22,10 +22,10 @@ useKeepAwake.mockImplementation(function useFakeKeepAwake() {
 
 test('the duration and the tone are remembered after a relaunch', async () => {
 	const services = await renderApp({ initialUrl: '/relax' });
-	await press('5 minutes', 'radio');
-	await press('Soft tone', 'switch');
+	await pressControl('5 minutes', 'radio');
+	await pressControl('Soft tone', 'switch');
 	await renderApp({ initialUrl: '/relax', services });
-	await press('Start');
+	await pressControl('Start');
 	expect(screen.getByText('5:00 left')).toBeOnTheScreen();
 	expect(screen.getByRole('switch', { name: 'Soft tone' })).toBeChecked();
 });
@@ -68,16 +68,16 @@ test.each([
 	['Soft tone', 'switch'],
 ])('pressing %s stops the tone', async (name, role) => {
 	const { tone } = await startRelaxSession(WITH_TONE);
-	await press(name, role);
+	await pressControl(name, role);
 	expect(tone.isPlaying()).toBe(false);
 });
 
 test('paused time does not count', async () => {
 	await startRelaxSession();
 	await advanceSeconds(2);
-	await press('Pause');
+	await pressControl('Pause');
 	await advanceSeconds(10);
-	await press('Resume');
+	await pressControl('Resume');
 	await advanceSeconds(3);
 	expect(screen.getByText('0:55 left')).toBeOnTheScreen();
 });
@@ -92,13 +92,13 @@ test('changing the phone’s time does not change the session', async () => {
 test('the screen stays awake only while the session runs', async () => {
 	await startRelaxSession();
 	expect(wakeLockCount).toBe(1);
-	await press('Pause');
+	await pressControl('Pause');
 	expect(wakeLockCount).toBe(0);
 });
 
 test('a session under 30 seconds says what is kept', async () => {
 	await startRelaxSession();
-	await press('End session');
+	await pressControl('End session');
 	expect(screen.getByText(/Sessions of 30 seconds or more are added/)).toBeOnTheScreen();
 });
 
@@ -106,13 +106,13 @@ test('with a full disk, the result does not say saved', async () => {
 	const { storage } = await startRelaxSession();
 	storage.setDiskFull(true);
 	await advanceSeconds(30);
-	await press('End session');
+	await pressControl('End session');
 	expect(screen.getByText('You took 30 seconds for yourself.')).toBeOnTheScreen();
 });
 
 test('Breathe again returns to the set-up', async () => {
 	await startRelaxSession();
-	await press('End session');
-	await press('Breathe again');
+	await pressControl('End session');
+	await pressControl('Breathe again');
 	expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { createFakeDevice } from '@/dev/fakeDevice';
 import { setAppState } from '@/test/appState';
 import { advanceSeconds, readStoredSessions, startRelaxSession } from '@/test/relaxSteps';
 import { TODAY } from '@/test/renderApp';
-import { advanceTime, openUrl, press, typeText } from '@/test/userActions';
+import { advanceTime, openUrl, pressControl, typeText } from '@/test/userActions';
 
 async function expireSubscription({ billing }) {
 	billing.setSubscription('expired');
@@ -13,8 +13,8 @@ async function expireSubscription({ billing }) {
 }
 
 test.each([
-	['End session', () => press('End session')],
-	['Close', () => press('Close')],
+	['End session', () => pressControl('End session')],
+	['Close', () => pressControl('Close')],
 	['the back gesture', () => act(async () => router.back())],
 	['a notification tap', ({ reminder }) => act(async () => reminder.emitOpen())],
 	['a deep link', () => openUrl('/more/symptoms')],
@@ -47,9 +47,9 @@ test('a session saved in the background and then completed is stored once', asyn
 	await advanceTime(35000);
 	await setAppState('background');
 	await setAppState('active');
-	await press('Resume');
+	await pressControl('Resume');
 	await advanceTime(25000);
-	await press('Done');
+	await pressControl('Done');
 	expect(readStoredSessions(services)).toMatchObject([{ durationSec: 60, completed: true }]);
 });
 
@@ -66,8 +66,8 @@ test('a session left open does not return after Delete all data', async () => {
 	const services = await startRelaxSession();
 	await advanceTime(35000);
 	await openUrl('/more/settings');
-	await press('Delete all data');
+	await pressControl('Delete all data');
 	await typeText('Type DELETE to confirm', 'DELETE');
-	await press('Delete everything');
+	await pressControl('Delete everything');
 	expect(readStoredSessions(services)).toEqual([]);
 });

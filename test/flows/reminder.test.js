@@ -6,7 +6,7 @@ import { createFakeReminder } from '@/dev/fakeReminder';
 import { resumeApp } from '@/test/appState';
 import { completeOnboarding } from '@/test/onboardingSteps';
 import { renderApp, YESTERDAY } from '@/test/renderApp';
-import { advanceTime, openTab, openUrl, press, typeText } from '@/test/userActions';
+import { advanceTime, openTab, openUrl, pressControl, typeText } from '@/test/userActions';
 
 jest.mock('expo-linking', () => ({
 	...jest.requireActual('expo-linking'),
@@ -20,7 +20,7 @@ const REMINDER_ON = { settings: { reminderEnabled: true } };
 
 const openSettingsScreen = (options) => renderApp({ initialUrl: '/more/settings', ...options });
 const getToggle = () => screen.getByRole('switch', { name: 'Daily reminder' });
-const pressToggle = () => press('Daily reminder', 'switch');
+const pressToggle = () => pressControl('Daily reminder', 'switch');
 
 async function tapNotification(reminder) {
 	await act(async () => reminder.emitOpen());
@@ -42,7 +42,7 @@ describe('scheduling', () => {
 
 	test('a new time, a relaunch and a new time zone reschedule once, at the new time', async () => {
 		const services = await openSettingsScreen(REMINDER_ON);
-		await press('Time, 20:00');
+		await pressControl('Time, 20:00');
 		await typeText('Time (HH:mm)', '21:00');
 		await renderApp({ services });
 		services.device.setTimeZone('Pacific/Auckland');
@@ -70,7 +70,7 @@ describe('scheduling', () => {
 		await pressToggle();
 		expect(screen.getByText(ERROR)).toBeOnTheScreen();
 		reminder.setFailing(false);
-		await press('Try again');
+		await pressControl('Try again');
 		expect(screen.queryByText(ERROR)).toBeNull();
 		expect(reminder.scheduledReminders).toHaveLength(1);
 	});
@@ -93,13 +93,13 @@ describe('a revoked permission', () => {
 	test('shows the hint after it was noticed on another screen', async () => {
 		await revokePermission({ initialUrl: '/' });
 		await resumeApp();
-		await press('Settings');
+		await pressControl('Settings');
 		expect(screen.getByText(HINT)).toBeOnTheScreen();
 	});
 
 	test('has a hint that opens the system settings', async () => {
 		await revokePermission();
-		await press('Open system settings');
+		await pressControl('Open system settings');
 		expect(openSettings).toHaveBeenCalledTimes(1);
 	});
 
@@ -144,8 +144,8 @@ describe('a tap on the notification', () => {
 
 	test('closes every pushed screen', async () => {
 		const { reminder } = await renderApp({ initialUrl: '/more' });
-		await press('Settings');
-		await press('Terms of use');
+		await pressControl('Settings');
+		await pressControl('Terms of use');
 		await tapNotification(reminder);
 		expect(screen).toHavePathname('/');
 		expect(router.canDismiss()).toBe(false);
@@ -153,7 +153,7 @@ describe('a tap on the notification', () => {
 
 	test('stays in Onboarding', async () => {
 		const { reminder } = await renderApp({ isOnboarded: false });
-		await press('Continue');
+		await pressControl('Continue');
 		await tapNotification(reminder);
 		expect(screen).toHavePathname('/onboarding/symptoms');
 	});

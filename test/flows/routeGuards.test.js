@@ -4,7 +4,7 @@ import { DISCLAIMER, PRIVACY, TERMS } from '@/constants/legal';
 import { queryPaywallHeading, renderPaywall } from '@/test/billingSetup';
 import { renderApp, TODAY } from '@/test/renderApp';
 import { listRoutePatterns } from '@/test/routeFiles';
-import { advanceTime, openUrl, press } from '@/test/userActions';
+import { advanceTime, openUrl, pressControl } from '@/test/userActions';
 
 const JOURNAL_TEXT = 'Marzipan';
 const JOURNAL = {
@@ -61,7 +61,7 @@ describe('without an entitlement', () => {
 
 	test('a sheet that was open at expiry closes with the journal', async () => {
 		const { billing } = await renderApp({ initialUrl: '/more/symptoms', ...JOURNAL });
-		await press(`Edit ${JOURNAL_TEXT}`);
+		await pressControl(`Edit ${JOURNAL_TEXT}`);
 		billing.setSubscription('expired');
 
 		await act(async () => billing.emitChange());
@@ -73,7 +73,7 @@ describe('without an entitlement', () => {
 	test.each(LEGAL_PAGES)('the Paywall links to $url', async ({ linkName, title }) => {
 		await renderPaywall();
 
-		await press(linkName);
+		await pressControl(linkName);
 
 		expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 	});
@@ -84,7 +84,7 @@ describe.each(ACCESS_STATES)('for a user whose home is $homePath', ({ homePath, 
 		await launchAt(url);
 		expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
-		await press('Back');
+		await pressControl('Back');
 
 		expect(screen).toHavePathname(homePath);
 	});
@@ -92,7 +92,7 @@ describe.each(ACCESS_STATES)('for a user whose home is $homePath', ({ homePath, 
 	test('a launch at an unknown path has a way back', async () => {
 		await launchAt('/missing/page');
 
-		await press('Back to Evenday');
+		await pressControl('Back to Evenday');
 
 		expect(screen).toHavePathname(homePath);
 	});

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { addDays } from '@/lib/dates';
 import { renderApp, TODAY } from '@/test/renderApp';
-import { advanceTime, press, typeText } from '@/test/userActions';
+import { advanceTime, pressControl, typeText } from '@/test/userActions';
 
 const FIELD_LABEL = 'Search your notes';
 const LOAD_DURATION_MS = 100;
@@ -29,7 +29,7 @@ async function searchFor(query, dayEntries) {
 
 test('the Calendar’s search button opens the search', async () => {
 	await renderApp({ initialUrl: '/calendar' });
-	await press('Search notes');
+	await pressControl('Search notes');
 	expect(screen).toHavePathname('/search');
 });
 
@@ -48,15 +48,15 @@ test('the match is highlighted as it was typed in the note', async () => {
 
 test('a result opens its day', async () => {
 	await searchFor('slept');
-	await press(/Slept well/);
+	await pressControl(/Slept well/);
 	expect(screen).toHavePathname('/day/2027-01-06');
 });
 
 test('results follow an edit made from one of them', async () => {
 	await searchFor('cafe');
-	await press(/with Jo/);
+	await pressControl(/with Jo/);
 	await typeText('Note', 'Tea at home.');
-	await press('Back');
+	await pressControl('Back');
 	expect(screen.getByText('1 note found')).toBeOnTheScreen();
 });
 
@@ -72,7 +72,7 @@ test('a long list of results is rendered in part', async () => {
 
 test('a journal without notes leads to Today', async () => {
 	await openSearch([]);
-	await press('Write today’s note');
+	await pressControl('Write today’s note');
 	expect(screen).toHavePathname('/');
 });
 
@@ -83,7 +83,7 @@ test('a query with no match says so', async () => {
 
 test('clearing the query returns to the empty state', async () => {
 	await searchFor('cafe');
-	await press('Clear search');
+	await pressControl('Clear search');
 	expect(screen.getByText('Find any day by its note')).toBeOnTheScreen();
 });
 

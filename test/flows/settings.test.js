@@ -4,7 +4,7 @@ import { COLOR_SCHEMES } from '@/constants/colors';
 import { createFakeDevice } from '@/dev/fakeDevice';
 import { renderApp } from '@/test/renderApp';
 import { readStoredValue } from '@/test/storedData';
-import { advanceTime, press } from '@/test/userActions';
+import { advanceTime, pressControl } from '@/test/userActions';
 
 jest.mock('expo-constants', () => ({
 	...jest.requireActual('expo-constants'),
@@ -16,21 +16,21 @@ const openSettings = (options) => renderApp({ initialUrl: '/more/settings', ...o
 
 test('a new stage shows on its row', async () => {
 	await openSettings();
-	await press('Stage, Perimenopause');
-	await press(/^Postmenopause/, 'radio');
-	await press('Done');
+	await pressControl('Stage, Perimenopause');
+	await pressControl(/^Postmenopause/, 'radio');
+	await pressControl('Done');
 	expect(screen.getByRole('button', { name: 'Stage, Postmenopause' })).toBeOnTheScreen();
 });
 
 test('the appearance is stored', async () => {
 	const services = await openSettings();
-	await press('Dark', 'radio');
+	await pressControl('Dark', 'radio');
 	expect(readStoredValue(services, 'settings').appearance).toBe('dark');
 });
 
 test('the dark appearance recolors the app', async () => {
 	await openSettings();
-	await press('Dark', 'radio');
+	await pressControl('Dark', 'radio');
 	const strokes = screen.root
 		.findAll(({ props }) => !!props.stroke)
 		.map(({ props }) => props.stroke);
@@ -43,7 +43,7 @@ test('a double tap on Settings opens it once', async () => {
 	fireEvent.press(button);
 	fireEvent.press(button);
 	await advanceTime(0);
-	await press('Back');
+	await pressControl('Back');
 	expect(screen).toHavePathname('/');
 });
 
@@ -66,6 +66,6 @@ test.each([
 	['Terms of use', '/terms'],
 ])('%s opens %s', async (name, pathname) => {
 	await openSettings();
-	await press(name);
+	await pressControl(name);
 	expect(screen).toHavePathname(pathname);
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { SETUP_TIPS } from '@/constants/setupTips';
 import { addDays } from '@/lib/dates';
 import { renderApp, TODAY } from '@/test/renderApp';
-import { press } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
 const renderSetupDay = (setupDay) =>
 	renderApp({ settings: { setupStartDate: addDays(TODAY, 1 - setupDay) } });
@@ -27,7 +27,7 @@ test.each(SETUP_TIPS.map((tip, index) => ({ ...tip, setupDay: index + 1 })))(
 	'the tip of day $setupDay opens $href',
 	async ({ setupDay, linkLabel, href }) => {
 		await renderSetupDay(setupDay);
-		await press(linkLabel, 'link');
+		await pressControl(linkLabel, 'link');
 		expect(screen).toHavePathname(href);
 		expect(screen.getSegments()[0]).toBe('(journal)');
 	},

@@ -6,7 +6,7 @@ import { setAppState } from '@/test/appState';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { dragSlider, holdSlider, scrollFromSlider, tapSlider } from '@/test/sliderGestures';
 import { readStoredDay } from '@/test/storedData';
-import { adjustSlider, getSlider, press } from '@/test/userActions';
+import { adjustSlider, getSlider, pressControl } from '@/test/userActions';
 
 const renderWithScore = (score) =>
 	renderApp({ dayEntries: [{ date: TODAY, scores: { 'hot-flashes': score } }] });
@@ -98,7 +98,7 @@ test.each([
 
 test('clearing the only score deletes the entry', async () => {
 	const services = await renderWithScore(0);
-	await press('Clear Hot flashes');
+	await pressControl('Clear Hot flashes');
 	expect(readStoredDay(services, TODAY)).toBeNull();
 });
 

@@ -2,7 +2,14 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { dumpStorage, readStoredDay } from '@/test/storedData';
-import { advanceTime, getSlider, openTab, press, setScore, typeText } from '@/test/userActions';
+import {
+	advanceTime,
+	getSlider,
+	openTab,
+	pressControl,
+	setScore,
+	typeText,
+} from '@/test/userActions';
 
 const UNSAVED_TITLE = 'Your latest changes aren’t saved';
 const TRUNCATED_TEXT = '{"note":"Woke at thr';
@@ -50,14 +57,14 @@ describe('a failed write', () => {
 	test('is stored by a retry once there is space', async () => {
 		const services = await typeOnFullDisk();
 		services.storage.setDiskFull(false);
-		await press('Try again');
+		await pressControl('Try again');
 		expect(readStoredDay(services, TODAY).note).toBe('Woke at three');
 		expect(screen.queryByText(UNSAVED_TITLE)).toBeNull();
 	});
 
 	test('keeps its error after a retry that fails', async () => {
 		await typeOnFullDisk();
-		await press('Try again');
+		await pressControl('Try again');
 		expect(screen.getByText(UNSAVED_TITLE)).toBeOnTheScreen();
 	});
 });
@@ -108,6 +115,6 @@ test('an unexpected error shows a screen from which the app can start again', as
 	expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
 	getString.mockRestore();
-	await press('Try again');
+	await pressControl('Try again');
 	expect(getSlider('Brain fog')).toBeOnTheScreen();
 });

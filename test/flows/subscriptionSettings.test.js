@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { APP_STORE_SUBSCRIPTIONS_URL } from '@/constants/billing';
 import { createFakeBilling } from '@/dev/fakeBilling';
 import { renderApp } from '@/test/renderApp';
-import { press } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
 function renderSettings(billingOptions) {
 	const billing = createFakeBilling({ subscription: 'active', ...billingOptions });
@@ -24,7 +24,7 @@ test('Manage subscription opens the store’s page', async () => {
 	const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 	await renderSettings();
 
-	await press('Manage subscription');
+	await pressControl('Manage subscription');
 
 	expect(openUrl).toHaveBeenCalledWith(APP_STORE_SUBSCRIPTIONS_URL);
 });
@@ -33,7 +33,7 @@ test('a store page that cannot open is reported', async () => {
 	jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler'));
 	await renderSettings();
 
-	await press('Manage subscription');
+	await pressControl('Manage subscription');
 
 	expect(screen.getByText(/couldn’t open your store/)).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test('a store page that cannot open is reported', async () => {
 test('Restore confirms an active subscription', async () => {
 	await renderSettings();
 
-	await press('Restore');
+	await pressControl('Restore');
 
 	expect(screen.getByText('Your subscription is restored.')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('Restore confirms an active subscription', async () => {
 test('a failed Restore keeps the journal open', async () => {
 	await renderSettings({ response: 'offline' });
 
-	await press('Restore');
+	await pressControl('Restore');
 
 	expect(screen.getByText(/couldn’t restore/)).toBeOnTheScreen();
 	expect(screen).toHavePathname('/more/settings');

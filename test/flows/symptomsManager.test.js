@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
 import { readStoredDay, readStoredValue } from '@/test/storedData';
-import { advanceTime, dragVertically, getSlider, press, typeText } from '@/test/userActions';
+import { advanceTime, dragVertically, getSlider, pressControl, typeText } from '@/test/userActions';
 
 const ITCHY_SKIN = { id: 'itchy', name: 'Itchy skin' };
 
@@ -15,27 +15,27 @@ const listSliderNames = () =>
 	screen.getAllByRole('adjustable').map((slider) => slider.props['aria-label']);
 
 async function typeNewName(name) {
-	await press('Add a symptom');
+	await pressControl('Add a symptom');
 	await typeText('Name', name);
 }
 
 test('an activated symptom appears on Today', async () => {
 	await openManager();
-	await press('Fatigue', 'switch');
-	await press('Back');
+	await pressControl('Fatigue', 'switch');
+	await pressControl('Back');
 	expect(listSliderNames()).toEqual(['Hot flashes', 'Brain fog', 'Fatigue']);
 });
 
 test('a deactivated symptom keeps its scores', async () => {
 	const services = await openManager({ dayEntries: [{ date: TODAY, scores: { 'brain-fog': 4 } }] });
-	await press('Brain fog', 'switch');
+	await pressControl('Brain fog', 'switch');
 	expect(readStoredDay(services, TODAY).scores).toEqual({ 'brain-fog': 4 });
 });
 
 test('a new name is trimmed, with inner whitespace collapsed', async () => {
 	const services = await openManager();
 	await typeNewName('  Dry   eyes ');
-	await press('Add');
+	await pressControl('Add');
 	expect(listCustomNames(services)).toEqual(['Dry eyes']);
 });
 
@@ -57,7 +57,7 @@ test.each([
 ])('%s is refused with a message', async (_, name, expectedMessage) => {
 	const services = await openManager({ customSymptoms: [{ id: 'nausea', name: 'Naus\u00e9e' }] });
 	await typeNewName(name);
-	await press('Add');
+	await pressControl('Add');
 	expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 	expect(listCustomNames(services)).toHaveLength(1);
 });
@@ -65,29 +65,29 @@ test.each([
 test('the name of an inactive symptom offers to activate it', async () => {
 	await openManager();
 	await typeNewName('anxiety');
-	await press('Activate Anxiety');
+	await pressControl('Activate Anxiety');
 	expect(screen.getByRole('switch', { name: 'Anxiety' })).toBeChecked();
 });
 
 test('a suggestion becomes an ordinary custom symptom', async () => {
 	const services = await openManager();
-	await press('Add a symptom');
-	await press('Low mood');
-	await press('Add');
+	await pressControl('Add a symptom');
+	await pressControl('Low mood');
+	await pressControl('Add');
 	expect(listCustomNames(services)).toEqual(['Low mood']);
 });
 
 test('closing the sheet with typed text asks first, and can keep the text', async () => {
 	await openManager();
 	await typeNewName('Dry eyes');
-	await press('Close');
-	await press('Keep editing');
+	await pressControl('Close');
+	await pressControl('Keep editing');
 	expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dry eyes');
 });
 
 test('an open sheet hides the screen behind it from screen readers', async () => {
 	await openManager();
-	await press('Add a symptom');
+	await pressControl('Add a symptom');
 	expect(screen.queryByRole('switch')).toBeNull();
 });
 
@@ -96,10 +96,10 @@ test('a renamed symptom keeps its scores', async () => {
 		customSymptoms: [ITCHY_SKIN],
 		dayEntries: [{ date: TODAY, scores: { itchy: 6 } }],
 	});
-	await press('Edit Itchy skin');
+	await pressControl('Edit Itchy skin');
 	await typeText('Name', 'ITCHY SKIN');
-	await press('Save');
-	await press('Back');
+	await pressControl('Save');
+	await pressControl('Back');
 	expect(getSlider('ITCHY SKIN')).toHaveAccessibilityValue({ now: 6 });
 });
 
@@ -113,40 +113,40 @@ test('the deletion dialog states the number of scores', async () => {
 		customSymptoms: [ITCHY_SKIN],
 		dayEntries: [TODAY, YESTERDAY].map((date) => ({ date, scores: { itchy: 0 } })),
 	});
-	await press('Edit Itchy skin');
-	await press('Delete symptom');
+	await pressControl('Edit Itchy skin');
+	await pressControl('Delete symptom');
 	expect(screen.getByText(/also deletes 2 scores/)).toBeOnTheScreen();
 });
 
 test('cancelling a deletion keeps the symptom', async () => {
 	const services = await openManager({ customSymptoms: [ITCHY_SKIN] });
-	await press('Edit Itchy skin');
-	await press('Delete symptom');
-	await press('Keep it');
+	await pressControl('Edit Itchy skin');
+	await pressControl('Delete symptom');
+	await pressControl('Keep it');
 	expect(listCustomNames(services)).toEqual(['Itchy skin']);
 });
 
 test('the order changes without dragging, and Today follows it', async () => {
 	await openManager();
-	await press('Change order');
-	await press('Move Brain fog up');
-	await press('Done');
-	await press('Back');
+	await pressControl('Change order');
+	await pressControl('Move Brain fog up');
+	await pressControl('Done');
+	await pressControl('Back');
 	expect(listSliderNames()).toEqual(['Brain fog', 'Hot flashes']);
 });
 
 test('the order changes by dragging a handle', async () => {
 	await openManager({ activeSymptomIds: ['hot-flashes', 'brain-fog', 'fatigue'] });
-	await press('Change order');
+	await pressControl('Change order');
 	await dragVertically('Hot flashes reorder', 140);
-	await press('Done');
-	await press('Back');
+	await pressControl('Done');
+	await pressControl('Back');
 	expect(listSliderNames()).toEqual(['Brain fog', 'Fatigue', 'Hot flashes']);
 });
 
 test('dragging a sheet down closes it', async () => {
 	await openManager();
-	await press('Add a symptom');
+	await pressControl('Add a symptom');
 	await dragVertically('sheet-drag', 200);
 	expect(screen.queryByLabelText('Name')).toBeNull();
 });

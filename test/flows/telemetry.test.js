@@ -2,7 +2,7 @@ import { EVENT_NAMES } from '@/constants/telemetry';
 import { renderPaywall, TRIAL_LABEL } from '@/test/billingSetup';
 import { renderApp, YESTERDAY } from '@/test/renderApp';
 import { listRoutePatterns } from '@/test/routeFiles';
-import { openTab, openUrl, press } from '@/test/userActions';
+import { openTab, openUrl, pressControl } from '@/test/userActions';
 
 test('the list has one screen event for each route', () => {
 	const expectedNames = listRoutePatterns('app').map((pattern) => `screen_viewed:${pattern}`);
@@ -45,7 +45,7 @@ test.each([
 ])('the %s response logs the purchase result %s', async (response, expectedResult) => {
 	const { telemetry } = await renderPaywall({ response });
 
-	await press(TRIAL_LABEL);
+	await pressControl(TRIAL_LABEL);
 
 	expect(telemetry.events).toContain(`purchase_result:${expectedResult}`);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getChart, measureChart, scrubChart, tapChart } from '@/test/chartGestures';
 import { renderApp, TODAY } from '@/test/renderApp';
-import { advanceTime, openTab, press, setScore } from '@/test/userActions';
+import { advanceTime, openTab, pressControl, setScore } from '@/test/userActions';
 
 const createEntry = (date, score) => ({ date, scores: { 'brain-fog': score } });
 const createEvent = (date, index) => ({ id: `event-${index}`, date, title: `Change ${index}` });
@@ -47,17 +47,17 @@ describe('reading the chart', () => {
 	test('a week leads to its summary', async () => {
 		await openTrends();
 		await tapChart(0.4);
-		await press(/^See week/);
+		await pressControl(/^See week/);
 		expect(screen.getByRole('heading', { name: '2 weeks ago' })).toBeOnTheScreen();
 	});
 
 	test('the current week leads to its summary after an earlier one', async () => {
 		await openTrends();
 		await tapChart(0.4);
-		await press(/^See week/);
+		await pressControl(/^See week/);
 		await openTab('Trends');
 		await tapChart(0.9);
-		await press(/^See week/);
+		await pressControl(/^See week/);
 		expect(screen.getByRole('heading', { name: 'This week' })).toBeOnTheScreen();
 	});
 
@@ -68,7 +68,7 @@ describe('reading the chart', () => {
 
 	test('a range without scores leads to Today', async () => {
 		await openTrends({ dayEntries: [] });
-		await press('Go to Today');
+		await pressControl('Go to Today');
 		expect(screen).toHavePathname('/');
 	});
 
@@ -84,7 +84,7 @@ describe('reading the chart', () => {
 describe('the All range', () => {
 	async function openAllRange() {
 		await openTrends({ dayEntries: [createEntry('2012-02-10', 7), ...dayEntries] });
-		await press('All', 'radio');
+		await pressControl('All', 'radio');
 		await advanceTime(10);
 	}
 
@@ -102,7 +102,7 @@ describe('the All range', () => {
 	test('leads from a month to its first logged week', async () => {
 		await openAllRange();
 		await tapChart(0);
-		await press('See first week: February 2012');
+		await pressControl('See first week: February 2012');
 		expect(screen.getByText('6 – 12 February 2012')).toBeOnTheScreen();
 	});
 
@@ -120,7 +120,7 @@ describe('events', () => {
 
 	test('an event opens its page', async () => {
 		await openTrends({ timelineEvents: [createEvent('2027-01-05', 0)] });
-		await press('Change 0, 5 January');
+		await pressControl('Change 0, 5 January');
 		expect(screen).toHavePathname('/more/events/event-0');
 	});
 
@@ -137,7 +137,7 @@ describe('events', () => {
 
 	test('earlier events are listed on request', async () => {
 		await openTrends({ timelineEvents: closeEvents });
-		await press('Show 1 earlier');
+		await pressControl('Show 1 earlier');
 		expect(screen.getByText('Change 0')).toBeOnTheScreen();
 	});
 });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { renderApp, TODAY } from '@/test/renderApp';
-import { openTab, openUrl, press } from '@/test/userActions';
+import { openTab, openUrl, pressControl } from '@/test/userActions';
 
 const scores = { 'hot-flashes': 2, 'brain-fog': 8, fatigue: 6, anxiety: 4 };
 
@@ -20,7 +20,7 @@ const listCheckedLabels = (role) =>
 
 async function openFromWeek(symptomName) {
 	await openTab('Week');
-	await press(new RegExp(`^${symptomName}, average`));
+	await pressControl(new RegExp(`^${symptomName}, average`));
 }
 
 describe('symptoms', () => {
@@ -31,22 +31,22 @@ describe('symptoms', () => {
 
 	test('a fourth is refused with a message', async () => {
 		await openTrends();
-		await press('Hot flashes', 'checkbox');
+		await pressControl('Hot flashes', 'checkbox');
 		expect(screen.getByText(/Turn one off to add “Hot flashes”/)).toBeOnTheScreen();
 		expect(listCheckedLabels('checkbox')).toEqual(['Anxiety', 'Brain fog', 'Fatigue']);
 	});
 
 	test('the choice survives a relaunch', async () => {
 		const services = await openTrends();
-		await press('Fatigue', 'checkbox');
+		await pressControl('Fatigue', 'checkbox');
 		await openTrends({ services });
 		expect(listCheckedLabels('checkbox')).toEqual(['Anxiety', 'Brain fog']);
 	});
 
 	test('a new symptom takes the position of the removed one in the legend', async () => {
 		await openTrends();
-		await press('Brain fog', 'checkbox');
-		await press('Hot flashes', 'checkbox');
+		await pressControl('Brain fog', 'checkbox');
+		await pressControl('Hot flashes', 'checkbox');
 		expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
 			text: 'This week: Hot flashes 2.0, Fatigue 6.0, Anxiety 4.0',
 		});
@@ -54,7 +54,7 @@ describe('symptoms', () => {
 
 	test('with none selected, the chart asks for one', async () => {
 		await openTrends({ settings: { trendSymptomIds: ['fatigue'] } });
-		await press('Fatigue', 'checkbox');
+		await pressControl('Fatigue', 'checkbox');
 		expect(screen.getByText(/^Choose up to three symptoms/)).toBeOnTheScreen();
 	});
 
@@ -75,7 +75,7 @@ describe('a link to a symptom', () => {
 
 	test('does not override a later choice', async () => {
 		await openTrends({ initialUrl: '/trends?symptom=hot-flashes' });
-		await press('Fatigue', 'checkbox');
+		await pressControl('Fatigue', 'checkbox');
 		await openTab('Week');
 		await openTab('Trends');
 		expect(listCheckedLabels('checkbox')).toEqual(['Fatigue', 'Hot flashes']);
@@ -84,7 +84,7 @@ describe('a link to a symptom', () => {
 	test('works a second time', async () => {
 		await openTrends({ initialUrl: '/week' });
 		await openFromWeek('Hot flashes');
-		await press('Hot flashes', 'checkbox');
+		await pressControl('Hot flashes', 'checkbox');
 		await openFromWeek('Hot flashes');
 		expect(listCheckedLabels('checkbox')).toEqual(['Hot flashes']);
 	});
@@ -93,7 +93,7 @@ describe('a link to a symptom', () => {
 describe('the range', () => {
 	test('survives a relaunch', async () => {
 		const services = await openTrends();
-		await press('26 weeks', 'radio');
+		await pressControl('26 weeks', 'radio');
 		await openTrends({ services });
 		expect(listCheckedLabels('radio')).toEqual(['26 weeks']);
 	});
@@ -105,13 +105,13 @@ describe('the range', () => {
 
 	test('can be changed after a link', async () => {
 		await openTrends({ initialUrl: '/trends?range=4' });
-		await press('26 weeks', 'radio');
+		await pressControl('26 weeks', 'radio');
 		expect(listCheckedLabels('radio')).toEqual(['26 weeks']);
 	});
 
 	test('follows the same link a second time', async () => {
 		await openTrends({ initialUrl: '/trends?range=4' });
-		await press('26 weeks', 'radio');
+		await pressControl('26 weeks', 'radio');
 		await openUrl('/trends?range=4');
 		expect(listCheckedLabels('radio')).toEqual(['4 weeks']);
 	});

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { resumeApp } from '@/test/appState';
 import { renderApp, TODAY, YESTERDAY } from '@/test/renderApp';
-import { openTab, openUrl, press, setScore } from '@/test/userActions';
+import { openTab, openUrl, pressControl, setScore } from '@/test/userActions';
 
 const openWeek = (options) => renderApp({ initialUrl: '/week', ...options });
 const createEntry = (date, score) => ({ date, scores: { 'brain-fog': score } });
@@ -40,7 +40,7 @@ describe('figures', () => {
 
 	test('an earlier week is compared with the week before', async () => {
 		await openWeek({ dayEntries: [createEntry('2026-12-30', 7), createEntry('2027-01-06', 4)] });
-		await press('Previous week');
+		await pressControl('Previous week');
 		expect(screen.getByText('−3.0 lower than the week before')).toBeOnTheScreen();
 	});
 
@@ -78,9 +78,9 @@ describe('figures', () => {
 describe('days', () => {
 	test('a day opened from the strip updates the summary', async () => {
 		await openWeek({ dayEntries: [createEntry(TODAY, 5)] });
-		await press('Monday 11 January, not logged');
+		await pressControl('Monday 11 January, not logged');
 		await setScore('Brain fog', 1);
-		await press('Back');
+		await pressControl('Back');
 		expect(screen.getByText('3.0')).toBeOnTheScreen();
 	});
 
@@ -91,7 +91,7 @@ describe('days', () => {
 
 	test('a note opens its day', async () => {
 		await openWeek({ dayEntries: [{ date: YESTERDAY, note: 'Slept well' }] });
-		await press('Wednesday’s note: Slept well');
+		await pressControl('Wednesday’s note: Slept well');
 		expect(screen).toHavePathname(`/day/${YESTERDAY}`);
 	});
 });
@@ -109,21 +109,21 @@ describe('the week selector', () => {
 
 	test('leads back to this week', async () => {
 		await openWeek({ initialUrl: '/week?date=2026-06-10' });
-		await press('Back to this week');
+		await pressControl('Back to this week');
 		expect(getHeading('This week')).toBeOnTheScreen();
 	});
 
 	test('follows today into a new week', async () => {
 		await openWeek();
-		await press('Previous week');
-		await press('Next week');
+		await pressControl('Previous week');
+		await pressControl('Next week');
 		await resumeApp({ now: new Date(2027, 0, 18, 7) });
 		expect(screen.getByText('18 – 24 January')).toBeOnTheScreen();
 	});
 
 	test('keeps a choice made after a link across a change of tab', async () => {
 		await openWeek({ initialUrl: '/week?date=2027-01-06' });
-		await press('Previous week');
+		await pressControl('Previous week');
 		await openTab('Today');
 		await openTab('Week');
 		expect(getHeading('2 weeks ago')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('the week selector', () => {
 
 	test('follows the same link a second time', async () => {
 		await openWeek({ initialUrl: '/week?date=2027-01-06' });
-		await press('Previous week');
+		await pressControl('Previous week');
 		await openTab('Today');
 		await openUrl('/week?date=2027-01-06');
 		expect(getHeading('Last week')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ module.exports = [
 	{
 		name: 'appointment-26-weeks',
 		url: getUrl('6-months'),
-		prepare: ({ press }) => press('26 weeks', 'radio'),
+		prepare: ({ pressControl }) => pressControl('26 weeks', 'radio'),
 	},
 	{ name: 'appointment-empty', url: getUrl('empty') },
 	{ name: 'appointment-one-day', url: getUrl('1-day') },
@@ -14,20 +14,20 @@ module.exports = [
 	{
 		name: 'appointment-question-add',
 		url: getUrl('empty'),
-		async prepare({ press }) {
-			await press('Add a question');
-			await press('Add');
+		async prepare({ pressControl }) {
+			await pressControl('Add a question');
+			await pressControl('Add');
 		},
 	},
 	{
 		name: 'appointment-question-delete',
 		url: getUrl('empty'),
-		async prepare({ press, type }) {
-			await press('Add a question');
-			await type('Your question', 'Could I try a gel?');
-			await press('Add');
-			await press('Could I try a gel?');
-			await press('Delete');
+		async prepare({ pressControl, typeText }) {
+			await pressControl('Add a question');
+			await typeText('Your question', 'Could I try a gel?');
+			await pressControl('Add');
+			await pressControl('Could I try a gel?');
+			await pressControl('Delete');
 		},
 	},
 ];

@@ -28,12 +28,12 @@ module.exports = [
 	{
 		name: 'today-note',
 		url: '/?journal=6-months',
-		async prepare({ press, type, findControl }) {
-			await press('Same as yesterday');
-			await press('Period today', 'switch');
-			await press('Light', 'radio');
-			await type('Note', 'Woke at three and changed the sheets. The morning walk helped.');
-			await press('Exercise', 'checkbox');
+		async prepare({ pressControl, typeText, findControl }) {
+			await pressControl('Same as yesterday');
+			await pressControl('Period today', 'switch');
+			await pressControl('Light', 'radio');
+			await typeText('Note', 'Woke at three and changed the sheets. The morning walk helped.');
+			await pressControl('Exercise', 'checkbox');
 			await findControl('checkbox', 'Warm room').scrollIntoViewIfNeeded();
 		},
 	},
@@ -45,11 +45,11 @@ module.exports = [
 	{
 		name: 'today-no-symptoms',
 		url: '/more/symptoms?journal=empty',
-		async prepare({ press }) {
+		async prepare({ pressControl }) {
 			for (const name of ['Hot flashes', 'Night sweats', 'Brain fog', 'Sleep trouble', 'Fatigue']) {
-				await press(name, 'switch');
+				await pressControl(name, 'switch');
 			}
-			await press('Back');
+			await pressControl('Back');
 		},
 	},
 	{
@@ -62,7 +62,7 @@ module.exports = [
 	{
 		name: 'day-clear-dialog',
 		url: '/day/2027-01-13?journal=6-months',
-		prepare: ({ press }) => press('Clear day'),
+		prepare: ({ pressControl }) => pressControl('Clear day'),
 	},
 	{ name: 'day-future', url: '/day/2027-02-01?journal=empty' },
 	{ name: 'day-malformed', url: '/day/2027-02-31?journal=empty' },

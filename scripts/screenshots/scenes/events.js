@@ -1,10 +1,10 @@
 const ADD_LABEL = 'Add a treatment or change';
 const LONG_TITLE = 'Switched from the patch to estradiol gel, two pumps each day';
 
-async function addEvent({ press, type }, title) {
-	await press(ADD_LABEL);
-	await type('What changed?', title);
-	await press('Add');
+async function addEvent({ pressControl, typeText }, title) {
+	await pressControl(ADD_LABEL);
+	await typeText('What changed?', title);
+	await pressControl('Add');
 }
 
 module.exports = [
@@ -17,14 +17,14 @@ module.exports = [
 	{
 		name: 'events-add',
 		url: '/more/events?journal=empty',
-		prepare: ({ press }) => press(ADD_LABEL),
+		prepare: ({ pressControl }) => pressControl(ADD_LABEL),
 	},
 	{
 		name: 'events-add-date',
 		url: '/more/events?journal=empty',
 		async prepare(actions) {
 			await addEvent(actions, '');
-			await actions.press('Date, Today');
+			await actions.pressControl('Date, Today');
 		},
 	},
 	{ name: 'events-page', url: '/more/events/event-2?journal=6-months' },
@@ -37,16 +37,16 @@ module.exports = [
 		url: `/more/events?journal=${journal}`,
 		async prepare(actions) {
 			await addEvent(actions, LONG_TITLE);
-			await actions.press(`${LONG_TITLE}, 14 January 2027`);
+			await actions.pressControl(`${LONG_TITLE}, 14 January 2027`);
 		},
 	})),
 	{ name: 'events-page-unknown', url: '/more/events/missing?journal=empty' },
 	{
 		name: 'events-delete-dialog',
 		url: '/more/events/event-2?journal=6-months',
-		async prepare({ press }) {
-			await press('Edit');
-			await press('Delete');
+		async prepare({ pressControl }) {
+			await pressControl('Edit');
+			await pressControl('Delete');
 		},
 	},
 ];

@@ -1,35 +1,37 @@
 const ONBOARDING_URL = '/onboarding?journal=new-install';
 
-async function pickSymptoms({ press }) {
-	await press('Continue');
-	for (const name of ['Hot flashes', 'Brain fog', 'Sleep trouble']) await press(name, 'checkbox');
+async function pickSymptoms({ pressControl }) {
+	await pressControl('Continue');
+	for (const name of ['Hot flashes', 'Brain fog', 'Sleep trouble'])
+		await pressControl(name, 'checkbox');
 }
 
 async function openReminderStep(actions) {
 	await pickSymptoms(actions);
-	await actions.press('Continue with 3 symptoms');
+	await actions.pressControl('Continue with 3 symptoms');
 }
 
 module.exports = [
 	{
 		name: 'onboarding-stage',
 		url: ONBOARDING_URL,
-		prepare: ({ press }) => press('Perimenopause, My periods or symptoms are changing', 'radio'),
+		prepare: ({ pressControl }) =>
+			pressControl('Perimenopause, My periods or symptoms are changing', 'radio'),
 	},
 	{
 		name: 'onboarding-symptoms-empty',
 		url: ONBOARDING_URL,
-		prepare: ({ press }) => press('Continue'),
+		prepare: ({ pressControl }) => pressControl('Continue'),
 	},
 	{ name: 'onboarding-symptoms-picked', url: ONBOARDING_URL, prepare: pickSymptoms },
 	{
 		name: 'onboarding-symptoms-custom',
 		url: ONBOARDING_URL,
-		async prepare({ press, type }) {
-			await press('Continue');
-			await press('Add your own');
-			await type('Name', 'Pins and needles in both hands at night');
-			await press('Add');
+		async prepare({ pressControl, typeText }) {
+			await pressControl('Continue');
+			await pressControl('Add your own');
+			await typeText('Name', 'Pins and needles in both hands at night');
+			await pressControl('Add');
 		},
 	},
 	{ name: 'onboarding-reminder-choice', url: ONBOARDING_URL, prepare: openReminderStep },
@@ -38,7 +40,7 @@ module.exports = [
 		url: `${ONBOARDING_URL}&notifications=denied`,
 		async prepare(actions) {
 			await openReminderStep(actions);
-			await actions.press(/^Remind me at/);
+			await actions.pressControl(/^Remind me at/);
 		},
 	},
 	{
@@ -46,7 +48,7 @@ module.exports = [
 		url: ONBOARDING_URL,
 		async prepare(actions) {
 			await openReminderStep(actions);
-			await actions.press('Skip');
+			await actions.pressControl('Skip');
 		},
 	},
 ];

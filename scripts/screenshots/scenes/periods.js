@@ -1,15 +1,15 @@
 const findFirstButton = (page, name) => page.getByRole('button', { name }).first();
 
-async function selectDays({ press }) {
-	await press('Add period days');
-	await press('Tuesday 12 January');
-	await press('Wednesday 13 January');
-	await press('Thursday 14 January');
+async function selectDays({ pressControl }) {
+	await pressControl('Add period days');
+	await pressControl('Tuesday 12 January');
+	await pressControl('Wednesday 13 January');
+	await pressControl('Thursday 14 January');
 }
 
 async function addDays(actions) {
 	await selectDays(actions);
-	await actions.press('Add 3 days');
+	await actions.pressControl('Add 3 days');
 }
 
 module.exports = [

@@ -1,5 +1,5 @@
-async function runSession({ press, page }, durationMs) {
-	await press('Start');
+async function runSession({ pressControl, page }, durationMs) {
+	await pressControl('Start');
 	await page.clock.fastForward(durationMs);
 }
 
@@ -13,8 +13,8 @@ module.exports = [
 		url,
 		async prepare(actions) {
 			await runSession(actions, 28000);
-			await actions.press('Pause');
-			await actions.press('Soft tone', 'switch');
+			await actions.pressControl('Pause');
+			await actions.pressControl('Soft tone', 'switch');
 		},
 	},
 	{
@@ -32,7 +32,7 @@ module.exports = [
 		url,
 		async prepare(actions) {
 			await runSession(actions, 5000);
-			await actions.press('End session');
+			await actions.pressControl('End session');
 		},
 	},
 	{

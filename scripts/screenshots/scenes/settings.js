@@ -1,6 +1,6 @@
 const SETTINGS_URL = '/more/settings?journal=6-months';
 
-const toggleReminder = ({ press }) => press('Daily reminder', 'switch');
+const toggleReminder = ({ pressControl }) => pressControl('Daily reminder', 'switch');
 
 module.exports = [
 	{ name: 'more-6-months', url: '/more?journal=6-months' },
@@ -15,15 +15,24 @@ module.exports = [
 	{
 		name: 'settings-stage',
 		url: SETTINGS_URL,
-		prepare: ({ press }) => press('Stage, Perimenopause'),
+		prepare: ({ pressControl }) => pressControl('Stage, Perimenopause'),
 	},
-	{ name: 'settings-dark', url: SETTINGS_URL, prepare: ({ press }) => press('Dark', 'radio') },
+	{
+		name: 'settings-dark',
+		url: SETTINGS_URL,
+		prepare: ({ pressControl }) => pressControl('Dark', 'radio'),
+	},
 	{
 		name: 'settings-delete-dialog',
 		url: SETTINGS_URL,
-		async prepare({ press, type }) {
-			await press('Delete all data');
-			await type('Type DELETE to confirm', 'DELETE');
+		async prepare({ pressControl, typeText }) {
+			await pressControl('Delete all data');
+			await typeText('Type DELETE to confirm', 'DELETE');
 		},
+	},
+	{
+		name: 'settings-reminder-failed',
+		url: '/more/settings?journal=6-months&scheduling=failing',
+		prepare: ({ pressControl }) => pressControl('Daily reminder', 'switch'),
 	},
 ];

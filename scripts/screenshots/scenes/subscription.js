@@ -7,13 +7,13 @@ function createNewUserScene(name, switches = '', label) {
 	return {
 		name,
 		url: NEW_USER_URL + switches,
-		async prepare({ press }) {
-			await press('Continue');
-			await press('Hot flashes', 'checkbox');
-			await press('Continue with 1 symptom');
-			await press('Skip');
-			await press('I understand');
-			if (label) await press(label);
+		async prepare({ pressControl }) {
+			await pressControl('Continue');
+			await pressControl('Hot flashes', 'checkbox');
+			await pressControl('Continue with 1 symptom');
+			await pressControl('Skip');
+			await pressControl('I understand');
+			if (label) await pressControl(label);
 		},
 	};
 }
@@ -27,15 +27,19 @@ module.exports = [
 	createNewUserScene('paywall-pending', '&store=pending', TRIAL_LABEL),
 	createNewUserScene('paywall-nothing-to-restore', '', 'Restore'),
 	{ name: 'paywall-expired', url: LAPSED_URL },
-	{ name: 'paywall-delete', url: LAPSED_URL, prepare: ({ press }) => press('Delete all data') },
+	{
+		name: 'paywall-delete',
+		url: LAPSED_URL,
+		prepare: ({ pressControl }) => pressControl('Delete all data'),
+	},
 	{ name: 'paywall-unconfirmed', url: `${LAPSED_URL}&store=offline` },
 	{ name: 'paywall-checking', url: `${LAPSED_URL}&store=slow` },
 	{
 		name: 'paywall-loading',
 		url: `${LAPSED_URL}&store=slow`,
-		async prepare({ page, press }) {
+		async prepare({ page, pressControl }) {
 			await page.clock.fastForward(15000);
-			await press('Restore');
+			await pressControl('Restore');
 		},
 	},
 	{ name: 'legal-disclaimer', url: '/disclaimer?journal=empty' },

@@ -7,11 +7,11 @@ async function tapChart({ page }, fraction) {
 const scrollToText = ({ page }, text) =>
 	page.getByText(text).evaluate((element) => element.scrollIntoView());
 
-async function addEvents({ press, type }, titles) {
+async function addEvents({ pressControl, typeText }, titles) {
 	for (const title of titles) {
-		await press('Add a treatment or change');
-		await type('What changed?', title);
-		await press('Add');
+		await pressControl('Add a treatment or change');
+		await typeText('What changed?', title);
+		await pressControl('Add');
 	}
 }
 
@@ -36,8 +36,8 @@ module.exports = [
 				'Cut out caffeine',
 				'Started magnesium',
 			]);
-			await actions.press('Back');
-			await actions.press('Trends', 'tab');
+			await actions.pressControl('Back');
+			await actions.pressControl('Trends', 'tab');
 		},
 	},
 	{
@@ -51,9 +51,9 @@ module.exports = [
 	{
 		name: 'trends-all-loading',
 		url: '/trends?journal=15-years',
-		async prepare({ page, press }) {
+		async prepare({ page, pressControl }) {
 			await page.clock.pauseAt('2027-01-14T10:00:00Z');
-			await press('All', 'radio');
+			await pressControl('All', 'radio');
 		},
 	},
 	{ name: 'trends-empty', url: '/trends?journal=empty' },
@@ -70,12 +70,12 @@ module.exports = [
 	{
 		name: 'trends-fourth-symptom',
 		url: '/trends?journal=6-months',
-		prepare: ({ press }) => press('Fatigue', 'checkbox'),
+		prepare: ({ pressControl }) => pressControl('Fatigue', 'checkbox'),
 	},
 	{
 		name: 'trends-no-selection',
 		url: '/trends?journal=6-months&symptom=fatigue',
-		prepare: ({ press }) => press('Fatigue', 'checkbox'),
+		prepare: ({ pressControl }) => pressControl('Fatigue', 'checkbox'),
 	},
 	{ name: 'trends-crowded', url: '/trends?journal=crowded&symptom=custom-0' },
 	{
